@@ -1,0 +1,9 @@
+export type * from './device.interface';
+export type * from './file-service.interface';
+export type * from './location-provider.interface';
+export type * from './map-view.interface';
+export type * from './notifier.interface';
+export type * from './services.interface';
+export type * from './speech-synthesizer.interface';
+export type * from './storage.interface';
+export type * from './subscription.interface';

@@ -1,0 +1,2 @@
+export * from './distance.util';
+export * from './format.util';
