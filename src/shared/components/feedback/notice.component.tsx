@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  radius,
+  sizes,
+  spacing,
+  type Tone,
+  toneColors,
+  useTheme,
+} from '../../theme';
+import { AppText } from '../base/app-text.component';
+import { Icon, type IconName } from '../base/icon.component';
+import { TextButton } from '../button/text-button.component';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline, tinted message with an optional action. */
+export function Notice({
+  icon,
+  message,
+  tone = 'info',
+  action,
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColors[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[background], borderColor: colors.border },
+      ]}
+    >
+      <Icon name={icon} color={foreground} />
+      <AppText variant="secondary" color={foreground} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton {...action} color={foreground} style={styles.action} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '40%' },
+});
