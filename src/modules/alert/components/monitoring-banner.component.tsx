@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  Icon,
+  IconCircle,
+  Touchable,
+} from '../../../shared/components';
+import { useAppSelector } from '../../../store/hooks';
+import { useDistanceText } from '../../location/hooks/distance-text.hook';
+import {
+  selectHasLocationAccess,
+  selectLastFix,
+} from '../../location/store/location.selector';
+import { useMonitoringControls } from '../hooks/monitoring-controls.hook';
+import {
+  selectIsMonitoring,
+  selectNearestStops,
+  selectStopReason,
+} from '../store/alert.selector';
+import { selectBackgroundIssue } from '../store/monitoring-issue.selector';
+import { useStyles } from './monitoring-banner.style';
+import { MonitoringNotices } from './monitoring-notices.component';
+
+/** Starts and stops monitoring, and opens the Drive screen. */
+export function MonitoringBanner(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMonitoring = useAppSelector(selectIsMonitoring);
+  const { startMonitoring, stopMonitoring } = useMonitoringControls();
+  const action = isMonitoring ? 'stop' : 'start';
+  return (
+    <View style={styles.container}>
+      <View style={[styles.banner, isMonitoring && styles.activeBanner]}>
+        <Touchable
+          accessibilityHint={t('alert.banner.openDrive')}
+          onPress={() => navigation.navigate('Drive')}
+          style={styles.summary}
+        >
+          {isMonitoring ? <ActiveSummary /> : <InactiveSummary />}
+        </Touchable>
+        <Touchable
+          aria-label={t(`alert.banner.${action}Label`)}
+          onPress={isMonitoring ? stopMonitoring : startMonitoring}
+          style={[styles.toggle, isMonitoring && styles.activeToggle]}
+        >
+          <AppText
+            variant="action"
+            color={isMonitoring ? 'banner' : 'onPrimary'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {t(`alert.banner.${action}`)}
+          </AppText>
+        </Touchable>
+      </View>
+      <MonitoringNotices />
+    </View>
+  );
+}
+
+function InactiveSummary(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const stopReason = useAppSelector(selectStopReason);
+  return (
+    <>
+      <IconCircle name="navigate-outline" />
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{t('alert.banner.off')}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t(`alert.banner.offHint.${stopReason ?? 'default'}`)}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function ActiveSummary(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const hasAccess = useAppSelector(selectHasLocationAccess);
+  const hasPosition = useAppSelector(state => selectLastFix(state) !== null);
+  const isForegroundOnly = useAppSelector(selectBackgroundIssue) !== null;
+  const nearestStop = useAppSelector(state => selectNearestStops(state)[0]);
+  const distanceText = useDistanceText(nearestStop);
+
+  function getCaption(): string {
+    if (!hasAccess) {
+      return t('alert.banner.paused');
+    }
+    if (isForegroundOnly) {
+      return t('alert.banner.foregroundOnly');
+    }
+    return t(nearestStop ? 'alert.banner.nearestStop' : 'alert.banner.on');
+  }
+
+  function getPlaceholder(): string {
+    if (!hasAccess) {
+      return t('alert.banner.noLocation');
+    }
+    return t(hasPosition ? 'alert.banner.noStops' : 'alert.banner.searching');
+  }
+
+  return (
+    <>
+      <View style={styles.activeIcon}>
+        <View style={styles.activeIconBackground} />
+        <Icon name="navigate" color="onBanner" />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="fieldLabel" color="onBanner">
+          {getCaption()}
+        </AppText>
+        {hasAccess && nearestStop ? (
+          <View style={styles.stop}>
+            <AppText
+              variant="rowTitle"
+              color="onBanner"
+              numberOfLines={1}
+              style={styles.stopLabel}
+            >
+              {nearestStop.label}
+            </AppText>
+            <AppText
+              variant="rowTitle"
+              color="onBanner"
+              style={styles.distance}
+            >
+              {`· ${distanceText}`}
+            </AppText>
+          </View>
+        ) : (
+          <AppText variant="rowTitle" color="onBanner">
+            {getPlaceholder()}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { createStyleHook, radius, sizes, spacing } from '../../../shared/theme';
+
+export const useStyles = createStyleHook(colors => ({
+  container: { gap: spacing.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  activeBanner: { borderColor: colors.banner, backgroundColor: colors.banner },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 72,
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  activeIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 42,
+    height: 42,
+  },
+  activeIconBackground: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onBanner,
+    opacity: 0.18,
+  },
+  texts: { flex: 1 },
+  stop: { flexDirection: 'row', gap: spacing.xs },
+  stopLabel: { flexShrink: 1 },
+  distance: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  toggle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 72,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  activeToggle: { backgroundColor: colors.onBanner },
+}));

@@ -1,0 +1,63 @@
+import {
+  createStyleHook,
+  radius,
+  sizes,
+  spacing,
+} from '../../../../shared/theme';
+
+export const useStyles = createStyleHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: spacing.xl,
+  },
+  close: { width: sizes.driveControl, height: sizes.driveControl },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.xl },
+  details: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
+  phase: { fontSize: 14, lineHeight: 18 },
+  distance: {
+    fontSize: 64,
+    lineHeight: 74,
+    letterSpacing: -2,
+    fontVariant: ['tabular-nums'],
+  },
+  compactDistance: { fontSize: 44, lineHeight: 50, letterSpacing: -1 },
+  codeCard: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.codeCard,
+  },
+  noCode: { paddingVertical: spacing.xxl, borderRadius: radius.sheet },
+  instructions: { fontSize: 19, lineHeight: 27 },
+  extraCode: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  nextStop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.driveControl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  nextStopTexts: { flex: 1 },
+  control: { minHeight: sizes.driveControl },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  footerControl: { flex: 1, minHeight: sizes.driveControl },
+}));
