@@ -1,0 +1,27 @@
+import {
+  createEntityAdapter,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { AddressRecord } from './address.types';
+
+export interface RecordChanges {
+  records: AddressRecord[];
+  removedIds: string[];
+}
+
+export const addressAdapter = createEntityAdapter<AddressRecord>();
+
+const addressSlice = createSlice({
+  name: 'addresses',
+  initialState: addressAdapter.getInitialState(),
+  reducers: {
+    addressRecordsChanged(state, { payload }: PayloadAction<RecordChanges>) {
+      addressAdapter.setMany(state, payload.records);
+      addressAdapter.removeMany(state, payload.removedIds);
+    },
+  },
+});
+
+export const { addressRecordsChanged } = addressSlice.actions;
+export const addressReducer = addressSlice.reducer;

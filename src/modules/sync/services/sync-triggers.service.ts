@@ -1,0 +1,59 @@
+import type { CoreServices, Unsubscribe } from '../../../core/services';
+import { observeStore } from '../../../store/observe-store';
+import type { AppStore } from '../../../store/store';
+import { selectSessionStatus } from '../../auth/store/session.selector';
+import { syncStatusChanged } from '../store/sync-status.slice';
+import type { EventStream } from './event-stream.service';
+import type { SyncEngine } from './sync-engine.service';
+
+interface SyncTriggerDependencies {
+  store: AppStore;
+  services: CoreServices;
+  syncEngine: SyncEngine;
+  eventStream: EventStream;
+}
+
+/** Syncs at the start of a session, on reconnect and on foreground. The socket is open only in the foreground. */
+export function startSyncTriggers({
+  store,
+  services: { network, lifecycle },
+  syncEngine,
+  eventStream,
+}: SyncTriggerDependencies): Unsubscribe {
+  function resume(): void {
+    syncEngine.synchronize();
+    const isSignedIn = selectSessionStatus(store.getState()) === 'signedIn';
+    if (isSignedIn && lifecycle.isForeground()) {
+      eventStream.connect();
+    }
+  }
+
+  function stop(): void {
+    syncEngine.stop();
+    eventStream.disconnect();
+  }
+
+  const unsubscribers = [
+    observeStore(store, selectSessionStatus, status => {
+      if (status === 'signedIn') {
+        syncEngine.start();
+        resume();
+      } else {
+        stop();
+      }
+    }),
+    network.onChange(isOnline => {
+      store.dispatch(syncStatusChanged({ isOnline }));
+      // A socket does not notice that its network is gone.
+      return isOnline ? resume() : eventStream.disconnect();
+    }),
+    lifecycle.onChange(isForeground =>
+      isForeground ? resume() : eventStream.disconnect(),
+    ),
+  ];
+
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    stop();
+  };
+}

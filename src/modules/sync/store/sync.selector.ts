@@ -1,0 +1,53 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../../../store/root-reducer';
+import { selectAddressRecords } from '../../address/store/address.selector';
+import type { SyncStatus } from './sync-status.slice';
+import type { SyncConflict } from './sync.slice';
+
+export const selectPendingRecords = createSelector(
+  [selectAddressRecords],
+  records => records.filter(record => record.syncState === 'pending'),
+);
+
+export const selectRejectedRecords = createSelector(
+  [selectAddressRecords],
+  records => records.filter(record => record.syncState === 'error'),
+);
+
+export function selectPendingCount(state: RootState): number {
+  return selectPendingRecords(state).length;
+}
+
+export function selectRejectedCount(state: RootState): number {
+  return selectRejectedRecords(state).length;
+}
+
+/** The number of address changes that exist only on this phone. */
+export function selectUnsyncedCount(state: RootState): number {
+  return selectPendingCount(state) + selectRejectedCount(state);
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  return state.syncStatus;
+}
+
+export function selectIsOnline(state: RootState): boolean {
+  return state.syncStatus.isOnline;
+}
+
+/** True from sign-in on a new phone until the first page of addresses arrives or fails. */
+export function selectIsAwaitingFirstPull(state: RootState): boolean {
+  return state.sync.cursor === null && state.syncStatus.lastErrorCode === null;
+}
+
+export function selectCursor(state: RootState): string | null {
+  return state.sync.cursor;
+}
+
+export function selectClockOffsetMs(state: RootState): number {
+  return state.sync.clockOffsetMs;
+}
+
+export function selectConflicts(state: RootState): SyncConflict[] {
+  return state.sync.conflicts;
+}

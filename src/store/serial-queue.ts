@@ -1,0 +1,11 @@
+export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Each task starts after the previous one settles. */
+export function createSerialQueue(): Enqueue {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  };
+}

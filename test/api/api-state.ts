@@ -1,0 +1,71 @@
+import type {
+  Address,
+  ErrorCode,
+  GeocodeCandidate,
+  SharedEntry,
+  User,
+} from '../../src/core/api/api.types';
+
+export interface ApiRequest {
+  method: string;
+  path: string;
+  query: Record<string, string | number | undefined>;
+  body: any;
+  token: string | undefined;
+}
+
+export interface ApiResponse {
+  status: number;
+  data?: unknown;
+  headers?: Record<string, string>;
+}
+
+export interface RouteContext extends ApiRequest {
+  state: ApiState;
+  /** The `:id` segment of the path. */
+  id: string;
+  /** Throws a 401 when the request has no valid token. */
+  getUser(): User;
+}
+
+/** Keyed by `METHOD /path`. */
+export type Routes = Record<string, (context: RouteContext) => ApiResponse>;
+
+export interface AddressRow {
+  ownerId: string;
+  revision: number;
+  updatedAt: string;
+  /** Null for a tombstone. */
+  address: Address | null;
+}
+
+export interface EntryRow {
+  id: string;
+  addressId: string;
+  confirmerIds: Set<string>;
+  reporterIds: Set<string>;
+  lastConfirmedAt: SharedEntry['lastConfirmedAt'];
+}
+
+export class ApiState {
+  users = new Map<string, User>();
+  passwordsByUserId = new Map<string, string>();
+  userIdsByToken = new Map<string, string>();
+  emailsByLinkToken = new Map<string, string>();
+  verifiedUserIds = new Set<string>();
+  addressRows = new Map<string, AddressRow>();
+  entryRows = new Map<string, EntryRow>();
+  geocodeCandidates: GeocodeCandidate[] = [];
+  revision = 0;
+  pageSize = 500;
+  getTimeMs = () => Date.now();
+}
+
+export class ApiFailure extends Error {
+  response: ApiResponse;
+
+  constructor(status: number, code: ErrorCode) {
+    super(code);
+    this.response = { status, data: { code, message: code } };
+  }
+}
