@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../../../navigation/navigation.types';
+import {
+  AppBar,
+  Button,
+  ConfirmSheet,
+  FieldError,
+  FormTextField,
+  ScrollScreen,
+} from '../../../../shared/components';
+import { useAddressEditorViewModel } from './address-editor.view-model';
+import { AddressOptions } from './components/address-options.component';
+import { DeleteButton } from './components/delete-button.component';
+import { ExtraCodeFields } from './components/extra-code-fields.component';
+import { PinField } from './components/pin-field.component';
+import { StreetCandidates } from './components/street-candidates.component';
+
+/** Leaves room for the first street candidates between the field and the keyboard. */
+const FOCUS_MARGIN = 130;
+
+export function AddressEditorScreen(
+  props: RootScreenProps<'AddressEditor'>,
+): ReactNode {
+  const { t } = useTranslation();
+  const viewModel = useAddressEditorViewModel(props);
+  const { form, streetLookup, discardGuard } = viewModel;
+  const { control } = form;
+  const { params } = props.route;
+  return (
+    <ScrollScreen
+      focusMargin={FOCUS_MARGIN}
+      header={
+        <AppBar
+          variant="close"
+          title={t(
+            params.mode === 'edit'
+              ? 'address.editor.editTitle'
+              : 'address.editor.newTitle',
+          )}
+        />
+      }
+      footer={
+        <>
+          {viewModel.submitError && (
+            <FieldError message={viewModel.submitError} />
+          )}
+          <Button
+            label={t('address.editor.save')}
+            isLoading={form.formState.isSubmitting}
+            onPress={viewModel.submitForm}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('address.editor.label')}
+        placeholder={t('address.editor.labelPlaceholder')}
+        icon="bookmark-outline"
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('street')}
+      />
+      <FormTextField
+        control={control}
+        name="street"
+        label={t('address.editor.street')}
+        placeholder={t('address.editor.streetPlaceholder')}
+        icon="search-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={streetLookup.setQuery}
+      />
+      <StreetCandidates lookup={streetLookup} />
+      <PinField control={control} onMove={streetLookup.movePin} />
+      <FormTextField
+        control={control}
+        name="gateCode"
+        label={t('common.gateCode')}
+        placeholder={t('address.editor.gateCodePlaceholder')}
+        icon="keypad"
+        isCode
+        autoFocus={params.mode === 'currentPosition'}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('unitInfo')}
+      />
+      <ExtraCodeFields form={form} />
+      <FormTextField
+        control={control}
+        name="unitInfo"
+        label={t('address.editor.unitInfo')}
+        placeholder={t('address.editor.unitInfoPlaceholder')}
+        icon="business-outline"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('instructions')}
+      />
+      <FormTextField
+        control={control}
+        name="instructions"
+        label={t('common.instructions')}
+        placeholder={t('address.editor.instructionsPlaceholder')}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="privateNotes"
+        label={t('address.editor.privateNotes')}
+        placeholder={t('address.editor.privateNotesPlaceholder')}
+        multiline
+      />
+      <AddressOptions form={form} onSharedChange={viewModel.setShared} />
+      {params.mode === 'edit' && (
+        <DeleteButton
+          isShared={Boolean(form.formState.defaultValues?.shared)}
+          onConfirm={() => viewModel.deleteAddress(params.addressId)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={discardGuard.isConfirming}
+        icon="create-outline"
+        tone="danger"
+        title={t('address.editor.discardTitle')}
+        message={t('address.editor.discardMessage')}
+        confirmLabel={t('address.editor.confirmDiscard')}
+        cancelLabel={t('address.editor.keepEditing')}
+        onConfirm={discardGuard.confirmDiscard}
+        onClose={discardGuard.cancelDiscard}
+      />
+      {viewModel.shareSheet}
+    </ScrollScreen>
+  );
+}

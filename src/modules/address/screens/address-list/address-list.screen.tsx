@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, View } from 'react-native';
+import {
+  AppBar,
+  Button,
+  IconButton,
+  Screen,
+  SearchField,
+  StateView,
+} from '../../../../shared/components';
+import { useTheme } from '../../../../shared/theme';
+import { MonitoringBanner } from '../../../alert/components/monitoring-banner.component';
+import { ImportDraftsBanner } from '../../../import-export/components/import-drafts-banner.component';
+import { SyncBanner } from '../../../sync/components/sync-banner.component';
+import { AddressCard } from '../../components/address-card.component';
+import { useStyles } from './address-list.style';
+import { useAddressListViewModel } from './address-list.view-model';
+
+/** In screen heights. Each mounted card computes its distance on every fix. */
+const RENDER_WINDOW_SIZE = 3;
+
+export function AddressListScreen(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const viewModel = useAddressListViewModel();
+
+  const emptyState = viewModel.hasAddresses ? (
+    <StateView
+      icon="search-outline"
+      title={t('address.list.noMatchTitle')}
+      message={t('address.list.noMatchMessage')}
+    >
+      <Button
+        label={t('address.list.showAll')}
+        variant="secondary"
+        onPress={() => viewModel.setQuery('')}
+      />
+    </StateView>
+  ) : (
+    <StateView
+      icon="keypad-outline"
+      title={t('address.list.emptyTitle')}
+      message={t('address.list.emptyMessage')}
+    >
+      <Button
+        label={t('address.list.add')}
+        icon="add"
+        onPress={viewModel.openEditor}
+      />
+      <Button
+        label={t('address.list.import')}
+        icon="document-text-outline"
+        variant="secondary"
+        onPress={viewModel.openImport}
+      />
+    </StateView>
+  );
+
+  return (
+    <Screen header={<AppBar variant="tab" title={t('address.list.title')} />}>
+      <FlatList
+        testID="address-list"
+        data={viewModel.visibleAddresses}
+        keyExtractor={address => address.id}
+        renderItem={({ item }) => (
+          <AddressCard address={item} onPress={viewModel.openAddress} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <MonitoringBanner />
+            <SyncBanner />
+            <ImportDraftsBanner />
+            {viewModel.hasAddresses && (
+              <SearchField
+                placeholder={t('address.list.search')}
+                value={viewModel.query}
+                onChangeText={viewModel.setQuery}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={emptyState}
+        refreshControl={
+          <RefreshControl
+            refreshing={viewModel.isRefreshing}
+            onRefresh={viewModel.refreshAddresses}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        onTouchStart={() => viewModel.setIsTouching(true)}
+        onTouchEnd={() => viewModel.setIsTouching(false)}
+        onTouchCancel={() => viewModel.setIsTouching(false)}
+        onScrollBeginDrag={() => viewModel.setIsDragging(true)}
+        onScrollEndDrag={() => viewModel.setIsDragging(false)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        windowSize={RENDER_WINDOW_SIZE}
+        contentContainerStyle={[
+          styles.content,
+          viewModel.hasAddresses && styles.contentAboveAddButton,
+        ]}
+      />
+      {viewModel.hasAddresses && (
+        <IconButton
+          icon="add"
+          iconSize={30}
+          color="onPrimary"
+          label={t('address.list.add')}
+          onPress={viewModel.openEditor}
+          style={styles.addButton}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+} from '../../../../../test/render-app';
+import { createTestRuntime } from '../../../../../test/test-runtime';
+import * as stopCardModule from '../../../../shared/components/list/stop-card.component';
+
+const FEET_PER_DEGREE_LAT = 364_813;
+
+function getPoint(northFt) {
+  return { lat: 42 + northFt / FEET_PER_DEGREE_LAT, lng: -71 };
+}
+
+/** The first address is the least recently updated. */
+async function renderList(offsetsFt) {
+  const phone = await createTestRuntime();
+  offsetsFt.forEach((northFt, index) =>
+    phone.api.putAddress(phone.userId, {
+      label: `Stop ${index}`,
+      ...getPoint(northFt),
+      updatedAt: new Date(Date.UTC(2026, 0, 1, 0, index)).toISOString(),
+    }),
+  );
+  await renderApp(phone);
+  return {
+    moveTo: northFt =>
+      act(() => phone.services.location.emitFix(getPoint(northFt))),
+  };
+}
+
+function getLabels() {
+  return screen.getAllByText(/^Stop \d+$/).map(label => label.props.children);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('shows the empty state and the Add button to a new account', async () => {
+  await renderList([]);
+
+  expect(screen.getByText('No addresses yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add address' })).toBeEnabled();
+});
+
+it('shows 640 ft as "640 ft" and 1.34 mi as "1.3 mi"', async () => {
+  const { moveTo } = await renderList([640, 1.34 * 5280]);
+
+  await moveTo(0);
+
+  expect(screen.getByText('640 ft')).toBeOnTheScreen();
+  expect(screen.getByText('1.3 mi')).toBeOnTheScreen();
+});
+
+it('sorts by last update without a position', async () => {
+  await renderList([1000, 3000, 2000]);
+
+  expect(getLabels()).toEqual(['Stop 2', 'Stop 1', 'Stop 0']);
+});
+
+it('sorts by distance with a position', async () => {
+  const { moveTo } = await renderList([1000, 3000, 2000]);
+
+  await moveTo(0);
+
+  expect(getLabels()).toEqual(['Stop 0', 'Stop 2', 'Stop 1']);
+});
+
+it('defers reordering until the touch ends', async () => {
+  const { moveTo } = await renderList([0, 3000]);
+  await moveTo(0);
+
+  fireEvent(screen.getByTestId('address-list'), 'touchStart');
+  await moveTo(3000);
+  const labelsDuringTouch = getLabels();
+  fireEvent(screen.getByTestId('address-list'), 'touchEnd');
+
+  expect(labelsDuringTouch).toEqual(['Stop 0', 'Stop 1']);
+  expect(getLabels()).toEqual(['Stop 1', 'Stop 0']);
+});
+
+it('re-renders only the row whose distance text changed, among 5,000 addresses', async () => {
+  const stopCardSpy = jest.spyOn(stopCardModule, 'StopCard');
+  const distantOffsetsFt = Array.from(
+    { length: 4999 },
+    (_, index) => (index + 5) * 5280,
+  );
+  const { moveTo } = await renderList([800, ...distantOffsetsFt]);
+  await moveTo(0);
+  stopCardSpy.mockClear();
+
+  await moveTo(150);
+
+  expect(stopCardSpy.mock.calls.map(([props]) => props.distanceText)).toEqual([
+    '650 ft',
+  ]);
+});
+
+it('filters the rows by the search text', async () => {
+  await renderList([1000, 2000]);
+
+  await fillField('Search your addresses', 'stop 0');
+
+  expect(getLabels()).toEqual(['Stop 0']);
+});
+
+it('restores the rows from the no-match state', async () => {
+  await renderList([1000]);
+  await fillField('Search your addresses', 'zzqx');
+
+  await pressButton('Show all addresses');
+
+  expect(getLabels()).toEqual(['Stop 0']);
+});
