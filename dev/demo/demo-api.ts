@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import axios, { type AxiosInstance } from 'axios';
+import type { components } from '../../src/core/api/schema.generated';
+import { DEMO_PASSWORD, type DemoAddress, type DemoDriver } from './drivers';
+import { locateAddress } from './town';
+
+type Schemas = components['schemas'];
+
+export interface DriverSession {
+  email: string;
+  client: AxiosInstance;
+}
+
+export async function signUpDriver(
+  apiUrl: string,
+  { email, displayName }: Omit<DemoDriver, 'addresses'>,
+): Promise<DriverSession> {
+  const client = axios.create({ baseURL: apiUrl, proxy: false });
+  const { data } = await client.post<Schemas['AuthResponse']>('/auth/signup', {
+    email,
+    displayName,
+    password: DEMO_PASSWORD,
+  });
+  client.defaults.headers.Authorization = `Bearer ${data.token}`;
+  return { email, client };
+}
+
+export async function createAddress(
+  { client }: DriverSession,
+  address: Omit<DemoAddress, 'confirmationCount'>,
+): Promise<Schemas['Address']> {
+  const now = new Date().toISOString();
+  const body: Schemas['AddressWrite'] = {
+    ...locateAddress(address.street),
+    unitInfo: '',
+    gateCode: '',
+    extraCodes: [],
+    instructions: '',
+    privateNotes: '',
+    alertEnabled: true,
+    alertDistanceFt: null,
+    createdAt: now,
+    updatedAt: now,
+    ...address,
+  };
+  const response = await client.put(`/addresses/${randomUUID()}`, body);
+  return response.data;
+}

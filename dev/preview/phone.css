@@ -1,0 +1,42 @@
+html,
+body,
+#root {
+  display: flex;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* A phone draws neither scrollbars nor a focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
+/* A desktop browser resolves env(safe-area-inset-*) to 0. Use an iPhone's insets. */
+[style*='safe-area-inset-top'] {
+  padding-top: 20px !important;
+}
+@media (min-height: 700px) {
+  [style*='safe-area-inset-top'] {
+    padding-top: 47px !important;
+    padding-bottom: 34px !important;
+  }
+}
+
+body.background::after {
+  content: 'GateCue is in the background';
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: #0f172af2;
+  color: #fff;
+  font: 16px Inter-SemiBold;
+}
