@@ -28,15 +28,10 @@ const importDraftSlice = createSlice({
   reducers: {
     addImportDrafts: importDraftAdapter.setMany,
     completeImportDraft: importDraftAdapter.setOne,
-    dismissImportDraft: importDraftAdapter.removeOne,
     dismissImportDrafts: importDraftAdapter.removeMany,
   },
 });
 
-export const {
-  addImportDrafts,
-  completeImportDraft,
-  dismissImportDraft,
-  dismissImportDrafts,
-} = importDraftSlice.actions;
+export const { addImportDrafts, completeImportDraft, dismissImportDrafts } =
+  importDraftSlice.actions;
 export const importDraftReducer = importDraftSlice.reducer;

@@ -1,0 +1,143 @@
+import {
+  keepPreviousData,
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { SharedEntry } from '../../../core/api/api.types';
+import { useRuntime } from '../../../store/runtime.context';
+import { useLocationAccess } from '../../location/hooks/location-access.hook';
+import { selectPosition } from '../../location/store/location.selector';
+import {
+  confirmEntry,
+  fetchEntry,
+  fetchNearbyEntries,
+  reportEntry,
+  type ReportReason,
+  type SearchArea,
+  searchEntries,
+} from '../repositories/entry.repository';
+
+export const NEARBY_RADIUS_MI = 2;
+
+const ENTRIES_KEY = ['entries'];
+const LISTS_KEY = [...ENTRIES_KEY, 'list'];
+
+// The position is read per request and is not part of a query key, so a GPS
+// fix neither sends a request nor reorders rows.
+
+export function useEntrySearch(
+  query: string,
+  isEnabled: boolean,
+): UseQueryResult<SharedEntry[]> {
+  const { apiClient, store } = useRuntime();
+  return useQuery({
+    queryKey: [...LISTS_KEY, 'search', query],
+    queryFn: ({ signal }) =>
+      searchEntries(apiClient, query, selectPosition(store.getState()), signal),
+    enabled: isEnabled,
+  });
+}
+
+/** The data is null when the phone cannot determine its position. */
+export function useNearbyEntries(
+  isEnabled: boolean,
+): UseQueryResult<SharedEntry[] | null> {
+  const { apiClient } = useRuntime();
+  const { getCurrentPosition } = useLocationAccess();
+  return useQuery({
+    queryKey: [...LISTS_KEY, 'nearby'],
+    queryFn: async ({ signal }) => {
+      const position = await getCurrentPosition();
+      return (
+        position &&
+        fetchNearbyEntries(
+          apiClient,
+          { ...position, radiusMi: NEARBY_RADIUS_MI },
+          signal,
+        )
+      );
+    },
+    enabled: isEnabled,
+  });
+}
+
+export function useEntriesInArea(
+  area: SearchArea,
+  isEnabled: boolean,
+): UseQueryResult<SharedEntry[]> {
+  const { apiClient } = useRuntime();
+  return useQuery({
+    queryKey: [...LISTS_KEY, 'area', area],
+    queryFn: ({ signal }) => fetchNearbyEntries(apiClient, area, signal),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Starts from the listed copy of the entry, which stays readable if the request fails. */
+export function useEntry(entryId: string): UseQueryResult<SharedEntry> {
+  const { apiClient } = useRuntime();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getEntryKey(entryId),
+    queryFn: ({ signal }) => fetchEntry(apiClient, entryId, signal),
+    initialData: () => findListedEntry(queryClient, entryId),
+    staleTime: 0,
+  });
+}
+
+export function useConfirmEntry(
+  entryId: string,
+): UseMutationResult<SharedEntry, Error, void> {
+  const { apiClient } = useRuntime();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => confirmEntry(apiClient, entryId),
+    onSuccess: entry => queryClient.setQueryData(getEntryKey(entryId), entry),
+    onSettled: () => invalidateEntries(queryClient),
+  });
+}
+
+export function useReportEntry(
+  entryId: string,
+): UseMutationResult<void, Error, ReportReason> {
+  const { apiClient } = useRuntime();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: reason => reportEntry(apiClient, entryId, reason),
+    onSuccess: () =>
+      queryClient.setQueryData<SharedEntry>(
+        getEntryKey(entryId),
+        entry => entry && { ...entry, reportedByMe: true },
+      ),
+    onSettled: () => invalidateEntries(queryClient),
+  });
+}
+
+function getEntryKey(entryId: string): string[] {
+  return [...ENTRIES_KEY, 'detail', entryId];
+}
+
+function findListedEntry(
+  queryClient: QueryClient,
+  entryId: string,
+): SharedEntry | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: LISTS_KEY })
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .flatMap(
+      query =>
+        queryClient.getQueryData<SharedEntry[] | null>(query.queryKey) ?? [],
+    )
+    .find(entry => entry.id === entryId);
+}
+
+/** Not awaited, so that a mutation settles without waiting for the refetch. */
+function invalidateEntries(queryClient: QueryClient): void {
+  queryClient.invalidateQueries({ queryKey: ENTRIES_KEY });
+}

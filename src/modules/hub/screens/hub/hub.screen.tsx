@@ -1,0 +1,111 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, View } from 'react-native';
+import {
+  AppBar,
+  AppText,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../../../shared/components';
+import { useTheme } from '../../../../shared/theme';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectSettings } from '../../../settings/store/settings.selector';
+import { EntryCard } from '../../components/entry-card.component';
+import { RequestErrorNotice } from '../../components/request-error.component';
+import { MAX_ENTRY_COUNT } from '../../repositories/entry.repository';
+import { HubState } from './hub-state.component';
+import { styles } from './hub.style';
+import { type HubSegment, useHubViewModel } from './hub.view-model';
+
+export function HubScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const viewModel = useHubViewModel();
+  const { segment, content } = viewModel;
+  const units = useAppSelector(state => selectSettings(state).units);
+  const radiusText = t(`hub.nearby.radius.${units}`);
+  const hasResults = content.status === 'results';
+
+  return (
+    <Screen header={<AppBar variant="tab" title={t('hub.title')} />}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          segments={[
+            { value: 'search', label: t('hub.search.segment') },
+            { value: 'nearby', label: t('hub.nearby.segment') },
+          ]}
+          value={segment}
+          onChange={viewModel.setSegment}
+        />
+        {segment === 'search' && (
+          <SearchField
+            placeholder={t('hub.search.placeholder')}
+            value={viewModel.searchText}
+            onChangeText={viewModel.setSearchText}
+          />
+        )}
+      </View>
+      <FlatList
+        // Each segment starts at the top of its own list.
+        key={segment}
+        data={hasResults ? content.entries : []}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item }) => <EntryCard entry={item} />}
+        ListHeaderComponent={
+          hasResults ? (
+            <View style={styles.listHeader}>
+              {content.refreshError && (
+                <RequestErrorNotice
+                  error={content.refreshError}
+                  onRetry={viewModel.refresh}
+                />
+              )}
+              <AppText
+                role="heading"
+                aria-live="polite"
+                variant="sectionLabel"
+                color="textMuted"
+              >
+                {formatResultCount(
+                  segment,
+                  content.entries.length,
+                  radiusText,
+                  t,
+                )}
+              </AppText>
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <HubState viewModel={viewModel} radiusText={radiusText} />
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={viewModel.isRefreshing}
+            onRefresh={viewModel.refresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+function formatResultCount(
+  segment: HubSegment,
+  count: number,
+  radius: string,
+  t: TFunction,
+): string {
+  return count < MAX_ENTRY_COUNT
+    ? t(`hub.${segment}.count`, { count, radius })
+    : t(`hub.${segment}.limitReached`, { limit: count });
+}

@@ -1,0 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import type { SharedEntry } from '../../../../core/api/api.types';
+import { useLocationAccess } from '../../../location/hooks/location-access.hook';
+import {
+  useEntrySearch,
+  useNearbyEntries,
+} from '../../hooks/entry-queries.hook';
+import { MIN_QUERY_LENGTH } from '../../repositories/entry.repository';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+export type HubSegment = 'search' | 'nearby';
+
+export type HubContent =
+  | {
+      status:
+        | 'noQuery'
+        | 'queryTooShort'
+        | 'noLocationAccess'
+        | 'noPosition'
+        | 'loading'
+        | 'noResults';
+    }
+  | { status: 'failed'; error: Error }
+  | { status: 'results'; entries: SharedEntry[]; refreshError: Error | null };
+
+export interface HubViewModel {
+  segment: HubSegment;
+  setSegment: (segment: HubSegment) => void;
+  searchText: string;
+  setSearchText: (text: string) => void;
+  content: HubContent;
+  isRefreshing: boolean;
+  refresh: () => Promise<void>;
+  retry: () => void;
+  requestLocationAccess: () => void;
+}
+
+export function useHubViewModel(): HubViewModel {
+  const isFocused = useIsFocused();
+  const { hasAccess, requestAccess } = useLocationAccess();
+  const [segment, setSegment] = useState<HubSegment>('nearby');
+  const [searchText, setSearchText] = useState('');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const query = searchText.trim();
+  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+  const search = useEntrySearch(
+    debouncedQuery,
+    isFocused && segment === 'search' && isLongEnough(debouncedQuery),
+  );
+  const nearby = useNearbyEntries(
+    isFocused && segment === 'nearby' && hasAccess,
+  );
+  const {
+    data: entries,
+    error,
+    isFetching,
+    refetch,
+  } = segment === 'search' ? search : nearby;
+
+  function getContent(): HubContent {
+    if (segment === 'search' && !isLongEnough(query)) {
+      return { status: query === '' ? 'noQuery' : 'queryTooShort' };
+    }
+    if (segment === 'nearby' && !hasAccess) {
+      return { status: 'noLocationAccess' };
+    }
+    if (entries && entries.length > 0) {
+      return {
+        status: 'results',
+        entries,
+        refreshError: isFetching ? null : error,
+      };
+    }
+    if (isFetching || (segment === 'search' && query !== debouncedQuery)) {
+      return { status: 'loading' };
+    }
+    if (error) {
+      return { status: 'failed', error };
+    }
+    if (entries === undefined) {
+      return { status: 'loading' };
+    }
+    return { status: entries === null ? 'noPosition' : 'noResults' };
+  }
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    // refetch() ignores the `enabled` option of a query.
+    if (segment === 'search' ? isLongEnough(debouncedQuery) : hasAccess) {
+      await refetch();
+    }
+    setIsRefreshing(false);
+  }
+
+  return {
+    segment,
+    setSegment,
+    searchText,
+    setSearchText,
+    content: getContent(),
+    isRefreshing,
+    refresh,
+    retry: refetch,
+    requestLocationAccess: requestAccess,
+  };
+}
+
+function isLongEnough(query: string): boolean {
+  // The server counts code points, not UTF-16 units.
+  return [...query].length >= MIN_QUERY_LENGTH;
+}

@@ -1,0 +1,7 @@
+import type { SharedEntry } from '../../../core/api/api.types';
+import { formatCoordinates } from '../../../shared/geo';
+
+/** The street is optional, and labels are not published. */
+export function getEntryTitle(entry: SharedEntry): string {
+  return entry.street || formatCoordinates(entry);
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { AppText, Icon, Toggle } from '../../../shared/components';
+import {
+  createStyleHook,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../shared/theme';
+
+interface SharedToggleProps {
+  value: boolean;
+  isLoading: boolean;
+  onChange: (value: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SharedToggle({
+  value,
+  isLoading,
+  onChange,
+  style,
+}: SharedToggleProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.pill, style]}>
+      {isLoading ? (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.primary}
+        />
+      ) : (
+        <Icon name="people-outline" color="text" />
+      )}
+      <AppText variant="action" aria-hidden style={styles.label}>
+        {t('map.shared')}
+      </AppText>
+      <Toggle label={t('map.showShared')} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  label: { flexShrink: 1 },
+}));
