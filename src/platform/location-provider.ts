@@ -112,8 +112,8 @@ export function createLocationProvider(
   }
 
   // Without the second callback, the first one receives errors as locations.
-  // An error can mean that the permission or the location switch changed.
-  BackgroundGeolocation.onLocation(handleLocation, emitStatusChange);
+  // Callers detect those errors as a status change or as missing fixes.
+  BackgroundGeolocation.onLocation(handleLocation, () => {});
   BackgroundGeolocation.onEnabledChange(handleEnabledChange);
   BackgroundGeolocation.onProviderChange(emitStatusChange);
 

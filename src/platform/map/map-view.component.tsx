@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, type Region } from 'react-native-maps';
 import type { MapMarker, MapViewProps } from '../../core/services';
@@ -51,33 +51,22 @@ export function PhoneMapView({
 }: MapViewProps): ReactNode {
   const { scheme, colors } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const isMapReadyRef = useRef(false);
-  const latestRegionRef = useRef<Region | null>(null);
+  // The native map reads `initialRegion` once, when it has loaded. Keeping it
+  // current preserves an earlier move, and the view across a remount.
+  const [latestRegion, setLatestRegion] = useState(
+    convertToRegion(initialRegion),
+  );
 
   useImperativeHandle(ref, () => ({
     moveToRegion(region) {
-      latestRegionRef.current = convertToRegion(region);
-      if (isMapReadyRef.current) {
-        mapRef.current?.animateToRegion(
-          latestRegionRef.current,
-          ANIMATION_DURATION_MS,
-        );
-      }
+      const targetRegion = convertToRegion(region);
+      setLatestRegion(targetRegion);
+      mapRef.current?.animateToRegion(targetRegion, ANIMATION_DURATION_MS);
     },
   }));
 
-  /** Applies a move that preceded the native map, or the region before a remount. */
-  function handleMapReady(): void {
-    isMapReadyRef.current = true;
-    if (latestRegionRef.current) {
-      mapRef.current?.animateToRegion(latestRegionRef.current, 0);
-    }
-  }
-
   function handleRegionChange(region: Region): void {
-    if (isMapReadyRef.current) {
-      latestRegionRef.current = region;
-    }
+    setLatestRegion(region);
     onRegionChange?.(convertFromRegion(region));
   }
 
@@ -88,14 +77,13 @@ export function PhoneMapView({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
-      initialRegion={convertToRegion(initialRegion)}
+      initialRegion={latestRegion}
       // A MapRegion describes a flat, north-up view.
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       poiClickEnabled={false}
-      onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChange}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {

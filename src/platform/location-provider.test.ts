@@ -1,0 +1,248 @@
+import {
+  createLocation,
+  createSdkState,
+  installGeolocationDouble,
+} from '../../test/doubles/geolocation.double';
+import { installPermissionsDouble } from '../../test/doubles/permissions.double';
+import {
+  flushPromises,
+  startPhoneProcess,
+  type OperatingSystem,
+} from '../../test/doubles/phone-process';
+import type { PhoneLocationProvider } from './location-provider';
+
+const OPTIONS = {
+  serviceNotification: { title: 'Alerts on', message: 'Watching your stops' },
+  timeoutMinutes: 720,
+};
+
+async function launchApp(
+  os: OperatingSystem,
+  { inBackground = false, sdk = createSdkState() } = {},
+) {
+  const phone = startPhoneProcess(os, inBackground ? 'background' : 'active');
+  const library = installGeolocationDouble(phone, sdk);
+  library.isHeadless = inBackground && os === 'android';
+  installPermissionsDouble(phone);
+  const provider: PhoneLocationProvider =
+    require('./location-provider').createLocationProvider(
+      require('./app-lifecycle').createAppLifecycle(),
+    );
+  require('react-native-background-geolocation').default.registerHeadlessTask(
+    provider.handleHeadlessEvent,
+  );
+  const onFix = jest.fn(async () => {});
+  const onEnd = jest.fn(async () => {});
+  provider.onFix(onFix);
+  provider.onBackgroundTrackingEnd(onEnd);
+  await flushPromises();
+  return { provider, library, onFix, onEnd };
+}
+
+async function startTracking(os: OperatingSystem) {
+  const app = await launchApp(os);
+  await app.provider.startBackgroundTracking(OPTIONS);
+  await flushPromises();
+  return app;
+}
+
+async function relaunchInBackground(os: OperatingSystem) {
+  const { library } = await startTracking(os);
+  return launchApp(os, { inBackground: true, sdk: library.sdk });
+}
+
+afterEach(flushPromises);
+
+describe('fixes', () => {
+  test('converts meters to feet and seconds to milliseconds', async () => {
+    const { library, onFix } = await startTracking('ios');
+    await library.recordLocation(
+      createLocation({ accuracyMeters: 30.48, ageSeconds: 1.5 }),
+    );
+    expect(onFix.mock.calls).toEqual([
+      [{ lat: 42.37, lng: -71.1, accuracyFt: 100, ageMs: 1500 }],
+    ]);
+  });
+
+  test('delivers a fix with 300 m accuracy', async () => {
+    const { library, onFix } = await startTracking('ios');
+    await library.recordLocation(createLocation({ accuracyMeters: 300 }));
+    expect(onFix).toHaveBeenCalledTimes(1);
+  });
+
+  test('skips intermediate samples', async () => {
+    const { library, onFix } = await startTracking('ios');
+    await library.recordLocation(createLocation({ sample: true }));
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  test('does not deliver a location error as a fix', async () => {
+    const { library, onFix } = await startTracking('android');
+    await library.emit('location', { error: 408 });
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  test('delivers a foreground fix once although two events carry it', async () => {
+    const { provider, library, onFix } = await launchApp('ios');
+    await provider.startForegroundTracking();
+    await library.recordLocation();
+    expect(onFix).toHaveBeenCalledTimes(1);
+  });
+
+  test('getCurrentFix resolves to a recent location', async () => {
+    const { provider } = await launchApp('ios');
+    expect(await provider.getCurrentFix()).toMatchObject({ lat: 42.37 });
+  });
+
+  test('getCurrentFix rejects a 5-minute-old location', async () => {
+    const { provider, library } = await launchApp('ios');
+    library.currentLocation = createLocation({ ageSeconds: 300 });
+    await expect(provider.getCurrentFix()).rejects.toThrow('Fix age');
+  });
+});
+
+describe('tracking modes', () => {
+  test('concurrent foreground starts create one watch', async () => {
+    const { provider, library } = await launchApp('ios');
+    provider.startForegroundTracking();
+    await provider.startForegroundTracking();
+    expect(library.watchCount).toBe(1);
+  });
+
+  test('a stop during a pending start leaves no watch', async () => {
+    const { provider, library } = await launchApp('ios');
+    provider.startForegroundTracking();
+    await provider.stopTracking();
+    expect(library.watchCount).toBe(0);
+  });
+
+  test('background tracking removes the foreground watch', async () => {
+    const { provider, library } = await launchApp('ios');
+    await provider.startForegroundTracking();
+    await provider.startBackgroundTracking(OPTIONS);
+    expect(library.watchCount).toBe(0);
+  });
+
+  test('foreground tracking stops the background service', async () => {
+    const { provider, library } = await startTracking('ios');
+    await provider.startForegroundTracking();
+    expect(library.sdk.enabled).toBe(false);
+  });
+
+  test('foreground tracking cannot trigger the Always prompt', async () => {
+    const { provider, library } = await startTracking('ios');
+    await provider.startForegroundTracking();
+    expect(library.sdk.config.geolocation?.locationAuthorizationRequest).toBe(
+      'WhenInUse',
+    );
+  });
+
+  test('a failed start does not block the next mode', async () => {
+    const { provider, library } = await launchApp('android');
+    library.startError = new Error('Permission denied');
+    await expect(provider.startBackgroundTracking(OPTIONS)).rejects.toThrow();
+    await provider.startForegroundTracking();
+    expect(library.watchCount).toBe(1);
+  });
+
+  test('a repeated start updates the notification text', async () => {
+    const { provider, library } = await startTracking('android');
+    const serviceNotification = { title: 'Alertas', message: 'Activadas' };
+    await provider.startBackgroundTracking({ ...OPTIONS, serviceNotification });
+    expect(library.sdk.config.app?.notification?.text).toBe('Activadas');
+  });
+});
+
+describe('end of background tracking', () => {
+  test('reports the timeout', async () => {
+    const { library, onEnd } = await startTracking('ios');
+    await library.reachTimeout();
+    await flushPromises();
+    expect(onEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not report a requested stop', async () => {
+    const { provider, onEnd } = await startTracking('ios');
+    await provider.stopTracking();
+    await flushPromises();
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  test('does not report a stop whose event follows the next start', async () => {
+    const { provider, onEnd } = await startTracking('ios');
+    await provider.stopTracking();
+    await provider.startBackgroundTracking(OPTIONS);
+    await flushPromises();
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  test('a headless listener can await stopTracking after the timeout', async () => {
+    const { provider, library } = await relaunchInBackground('android');
+    const onStopped = jest.fn();
+    provider.onBackgroundTrackingEnd(() =>
+      provider.stopTracking().then(onStopped),
+    );
+    await library.reachTimeout();
+    expect(onStopped).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
+  test('delivers fixes without a call to start', async () => {
+    const { library, onFix } = await relaunchInBackground(os);
+    await library.recordLocation();
+    expect(onFix).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the original timeout when tracking is requested again', async () => {
+    const { provider, library } = await relaunchInBackground(os);
+    await provider.startBackgroundTracking({ ...OPTIONS, timeoutMinutes: 30 });
+    expect(library.sdk).toMatchObject({
+      startCount: 1,
+      config: { geolocation: { stopAfterElapsedMinutes: 720 } },
+    });
+  });
+
+  test('turns GPS on again when the library is stationary', async () => {
+    const { provider, library } = await relaunchInBackground(os);
+    library.sdk.isMoving = false;
+    await provider.startBackgroundTracking(OPTIONS);
+    expect(library.sdk.isMoving).toBe(true);
+  });
+});
+
+describe('Android without an activity', () => {
+  test('the headless task waits for the fix listener', async () => {
+    const { provider, library } = await relaunchInBackground('android');
+    const onFinished = jest.fn();
+    provider.onFix(() => flushPromises().then(onFinished));
+    await library.recordLocation();
+    expect(onFinished).toHaveBeenCalledTimes(1);
+  });
+
+  test('an activity opened in a headless process receives fixes', async () => {
+    const { provider, library, onFix } = await relaunchInBackground('android');
+    await provider.startBackgroundTracking(OPTIONS);
+    library.createActivity();
+    await flushPromises();
+    await library.recordLocation();
+    expect(onFix).toHaveBeenCalledTimes(1);
+  });
+
+  test('a recreated activity receives fixes', async () => {
+    const { library, onFix } = await startTracking('android');
+    library.destroyActivity();
+    library.createActivity();
+    await flushPromises();
+    await library.recordLocation();
+    expect(onFix).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports a provider change', async () => {
+    const { provider, library } = await relaunchInBackground('android');
+    const onStatusChange = jest.fn();
+    provider.onStatusChange(onStatusChange);
+    await library.emit('providerchange', { enabled: false });
+    expect(onStatusChange).toHaveBeenCalledTimes(1);
+  });
+});
