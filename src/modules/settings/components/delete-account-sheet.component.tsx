@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../shared/components';
+import { useRuntime } from '../../../store/runtime.context';
+import { RequestError } from '../../auth/components/request-error.component';
+
+export function DeleteAccountSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const request = useMutation({ mutationFn: session.deleteAccount });
+  return (
+    <ConfirmSheet
+      isVisible
+      icon="trash-outline"
+      tone="danger"
+      title={t('settings.deleteAccount.title')}
+      message={t('settings.deleteAccount.message')}
+      confirmLabel={t('settings.deleteAccount.confirm')}
+      isLoading={request.isPending}
+      onConfirm={request.mutate}
+      onClose={onClose}
+    >
+      <RequestError error={request.error} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../shared/components';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  selectCursor,
+  selectPendingCount,
+  selectRejectedCount,
+  selectSyncStatus,
+} from '../store/sync.selector';
+import { retrySync } from '../store/sync.thunk';
+
+/** A smaller upload ends so soon that a banner would only make the list jump. */
+const MIN_VISIBLE_UPLOAD_COUNT = 10;
+
+/** Renders nothing while sync needs no attention. */
+export function SyncBanner(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isSyncing, lastErrorCode, hasWriteFailed } =
+    useAppSelector(selectSyncStatus);
+  const pendingCount = useAppSelector(selectPendingCount);
+  const rejectedCount = useAppSelector(selectRejectedCount);
+  const hasPulled = useAppSelector(state => selectCursor(state) !== null);
+  const retryAction = {
+    label: t('common.retry'),
+    onPress: () => dispatch(retrySync()),
+  };
+
+  if (hasWriteFailed || rejectedCount > 0) {
+    return (
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        message={
+          hasWriteFailed
+            ? t('sync.banner.writeFailed')
+            : t('sync.banner.rejected', { count: rejectedCount })
+        }
+        action={retryAction}
+      />
+    );
+  }
+  const isUploadVisible =
+    pendingCount >= (lastErrorCode ? 1 : MIN_VISIBLE_UPLOAD_COUNT);
+  if (isSyncing && isUploadVisible) {
+    return (
+      <Notice
+        icon="sync-outline"
+        message={t('sync.banner.syncing', { count: pendingCount })}
+      />
+    );
+  }
+  if (lastErrorCode && (pendingCount > 0 || !hasPulled)) {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-offline-outline"
+        message={
+          pendingCount > 0
+            ? t('sync.banner.pending', { count: pendingCount })
+            : t('sync.banner.pullFailed')
+        }
+        action={retryAction}
+      />
+    );
+  }
+  return null;
+}
