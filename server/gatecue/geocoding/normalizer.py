@@ -14,8 +14,9 @@ from gatecue.geocoding.vocabulary import (
 )
 
 _FULL_FORMS = STREET_TYPES_BY_VARIANT | DIRECTIONALS_BY_ABBREVIATION | ORDINALS_BY_WORD
+_FRACTION_CHARACTER = re.compile("[¼½¾]")
 _WORD = re.compile(r"[a-z0-9]+")
-# Separators inside what counts as one word: "o'brien", "j.f.k.", "twenty-first", "11-a".
+# Separators inside what counts as one word: "o'brien", "j.f.k.", "11-a".
 _INNER_SEPARATOR = re.compile(
     r"['`]"
     r"|(?<=\b[a-z])\.(?=[a-z]\b)"
@@ -26,8 +27,8 @@ _COMPOUND_DIRECTIONAL = re.compile(r"\b(north|south)[ -](east|west)\b")
 
 
 def fold_text(text: str) -> str:
-    """Return `text` in lowercase ASCII."""
-    return anyascii(text).lower()
+    """Return `text` in lowercase ASCII, with "12½" as "12 1/2"."""
+    return anyascii(_FRACTION_CHARACTER.sub(r" \g<0>", text)).lower()
 
 
 def split_words(text: str) -> list[str]:

@@ -1,0 +1,78 @@
+"""Converts spreadsheet cells to the text that their author sees."""
+
+import re
+from datetime import datetime, time
+from typing import NamedTuple
+
+from openpyxl.cell.cell import Cell as XlsxCell
+from openpyxl.cell.cell import MergedCell
+from openpyxl.utils.escape import unescape
+
+# Exporters wrap a value as ="0071" so that Excel keeps it as text.
+_TEXT_FORMULA = re.compile(r'="(.*)"')
+_SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+E\+\d+")
+# A format of digit placeholders and literals, such as 0000, 00-00 or "#"0000.
+_FORMAT_TOKEN = re.compile(
+    r'(?P<placeholder>[0#])|"(?P<quoted>[^"]*)"|\\(?P<escaped>.)|(?P<literal>[ ()-])'
+)
+_UNSTORABLE_CHARACTER = re.compile("[\0\ud800-\udfff]")
+_MAX_EXACT_DIGIT_COUNT = 15
+
+
+class Cell(NamedTuple):
+    text: str
+    # The spreadsheet program turned what was typed into a date, an error or a rounded number.
+    is_converted: bool = False
+
+
+EMPTY_CELL = Cell("")
+
+
+def read_text_cell(value: str) -> Cell:
+    text = value.strip()
+    if match := _TEXT_FORMULA.fullmatch(text):
+        return Cell(match[1])
+    return Cell(text, is_converted=_SCIENTIFIC_NOTATION.fullmatch(text) is not None)
+
+
+def read_xlsx_cell(cell: XlsxCell | MergedCell) -> Cell:
+    match cell.value:
+        case None:
+            return EMPTY_CELL
+        case str(text):
+            text = _UNSTORABLE_CHARACTER.sub("", unescape(text))
+            return Cell(text.strip(), is_converted=cell.data_type == "e")
+        case bool(flag):
+            return Cell(str(flag).upper())
+        case int(number) | float(number) if float(number).is_integer():
+            is_rounded = abs(number) >= 10**_MAX_EXACT_DIGIT_COUNT
+            return Cell(_format_integer(int(number), cell.number_format), is_rounded)
+        case float(number):
+            return Cell(str(number))
+        case datetime() as moment if moment.time() == time():
+            return Cell(moment.date().isoformat(), is_converted=True)
+        case other:
+            return Cell(str(other), is_converted=True)
+
+
+def _format_integer(number: int, number_format: str) -> str:
+    """Apply `number_format` if it is a digit mask; any other format leaves the plain digits."""
+    mask = number_format.split(";")[0]
+    if number < 0 or _FORMAT_TOKEN.sub("", mask):
+        return str(number)
+
+    tokens = list(_FORMAT_TOKEN.finditer(mask))
+    placeholder_count = sum(1 for token in tokens if token["placeholder"])
+    if placeholder_count == 0:
+        return str(number)
+    digits = str(number).rjust(placeholder_count)
+    # The first placeholder takes every digit that the others have no room for.
+    overflow_end = len(digits) - placeholder_count + 1
+    digit_groups = iter([digits[:overflow_end], *digits[overflow_end:]])
+    parts = []
+    for token in tokens:
+        if token["placeholder"]:
+            parts.append(next(digit_groups).strip() or token["placeholder"].strip("#"))
+        else:
+            parts.append(token["quoted"] or token["escaped"] or token["literal"] or "")
+    return "".join(parts).strip()

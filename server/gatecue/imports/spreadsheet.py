@@ -1,0 +1,146 @@
+"""Reads an uploaded CSV, TSV or XLSX file into rows of text."""
+
+import csv
+import io
+import itertools
+import zipfile
+from collections.abc import Iterable, Iterator
+from contextlib import closing
+from dataclasses import dataclass
+
+import openpyxl
+from bs4 import UnicodeDammit
+from openpyxl.worksheet.worksheet import Worksheet
+
+from gatecue.errors import ErrorCode
+from gatecue.imports.cells import Cell, read_text_cell, read_xlsx_cell
+from gatecue.imports.headers import Header, parse_header
+
+MAX_UNPACKED_BYTES = 50 * 1024 * 1024
+MAX_ROW_COUNT = 5000
+MAX_XLSX_COLUMN_COUNT = 100
+MAX_XLSX_ROW_NUMBER = 1_048_576
+HEADER_SEARCH_ROW_COUNT = 50
+
+# Some Android document providers name a file without its extension.
+SUPPORTED_EXTENSIONS = {"", ".csv", ".tsv", ".tab", ".txt", ".xlsx"}
+# The first one wins a tie, so the commas in a one-column file stay in its addresses.
+_DELIMITERS = ("\t", ";", ",", "|")
+
+NumberedRow = tuple[int, list[Cell]]
+
+
+class SpreadsheetError(Exception):
+    """The file as a whole cannot be imported."""
+
+    def __init__(self, code: ErrorCode) -> None:
+        super().__init__(code.value)
+        self.code = code
+
+
+@dataclass(frozen=True)
+class SheetRow:
+    sheet_name: str
+    row_number: int
+    header: Header
+    cells: list[Cell]
+
+
+def read_spreadsheet(extension: str, content: bytes) -> list[SheetRow]:
+    """Return the non-empty rows below the header of each sheet. Raises SpreadsheetError."""
+    if not content.strip():
+        raise SpreadsheetError(ErrorCode.EMPTY_FILE)
+    is_xlsx = extension == ".xlsx" or zipfile.is_zipfile(io.BytesIO(content))
+    rows = _read_xlsx(content) if is_xlsx else _read_delimited_text(content)
+    if not rows:
+        raise SpreadsheetError(ErrorCode.EMPTY_FILE)
+    return rows
+
+
+def _read_delimited_text(content: bytes) -> list[SheetRow]:
+    text = UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup
+    if text is None or "\0" in text:
+        raise SpreadsheetError(ErrorCode.UNREADABLE_FILE)
+
+    def count_known_columns(delimiter: str) -> int:
+        rows = _split_text(text, delimiter, strict=False)
+        found = _find_header(itertools.islice(rows, HEADER_SEARCH_ROW_COUNT))
+        return len(found[1].indexes_by_column) if found else 0
+
+    try:
+        delimiter = max(_DELIMITERS, key=count_known_columns)
+        # Without strict mode, an unclosed quote would silently swallow the rows after it.
+        return _collect_rows({"": _split_text(text, delimiter, strict=True)})
+    except csv.Error as error:
+        raise SpreadsheetError(ErrorCode.UNREADABLE_FILE) from error
+
+
+def _split_text(text: str, delimiter: str, *, strict: bool) -> Iterator[NumberedRow]:
+    lines = io.StringIO(text, newline=None)
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
+    for row_number, values in enumerate(reader, start=1):
+        if any(value.strip() for value in values):
+            yield row_number, [read_text_cell(value) for value in values]
+
+
+def _read_xlsx(content: bytes) -> list[SheetRow]:
+    try:
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            # zipfile never inflates a member beyond the size that its entry declares.
+            if sum(entry.file_size for entry in archive.infolist()) > MAX_UNPACKED_BYTES:
+                raise SpreadsheetError(ErrorCode.FILE_TOO_LARGE)
+        with closing(
+            openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        ) as workbook:
+            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+            return _collect_rows(
+                {sheet.title if len(sheets) > 1 else "": _split_sheet(sheet) for sheet in sheets}
+            )
+    except SpreadsheetError:
+        raise
+    # openpyxl has no error type of its own: damaged input raises whatever its parser runs into.
+    except Exception as error:
+        raise SpreadsheetError(ErrorCode.UNREADABLE_FILE) from error
+
+
+def _split_sheet(sheet: Worksheet) -> Iterator[NumberedRow]:
+    # Explicit bounds override the dimensions in the file, which some programs write wrongly.
+    rows = sheet.iter_rows(max_row=MAX_XLSX_ROW_NUMBER, max_col=MAX_XLSX_COLUMN_COUNT)
+    for row_number, xlsx_cells in enumerate(rows, start=1):
+        if any(cell.value is not None for cell in xlsx_cells):
+            cells = [read_xlsx_cell(cell) for cell in xlsx_cells]
+            if any(cell.text for cell in cells):
+                yield row_number, cells
+
+
+def _collect_rows(rows_by_sheet: dict[str, Iterator[NumberedRow]]) -> list[SheetRow]:
+    """Return the data rows of every sheet that has a header."""
+    sheet_rows: list[SheetRow] = []
+    has_content = has_header = False
+    for sheet_name, rows in rows_by_sheet.items():
+        leading_rows = list(itertools.islice(rows, HEADER_SEARCH_ROW_COUNT))
+        has_content = has_content or bool(leading_rows)
+        found = _find_header(leading_rows)
+        if found is None:
+            continue
+        has_header = True
+        header_row_number, header = found
+        for row_number, cells in itertools.chain(leading_rows, rows):
+            is_repeated_header = tuple(cell.text for cell in cells) == header.titles
+            if row_number > header_row_number and not is_repeated_header:
+                sheet_rows.append(SheetRow(sheet_name, row_number, header, cells))
+            if len(sheet_rows) > MAX_ROW_COUNT:
+                raise SpreadsheetError(ErrorCode.TOO_MANY_ROWS)
+    if has_content and not has_header:
+        raise SpreadsheetError(ErrorCode.MISSING_HEADER)
+    return sheet_rows
+
+
+def _find_header(rows: Iterable[NumberedRow]) -> tuple[int, Header] | None:
+    """Return the number and header of the first row that names the most known columns."""
+    headers = [
+        (row_number, header)
+        for row_number, cells in rows
+        if (header := parse_header([cell.text for cell in cells]))
+    ]
+    return max(headers, key=lambda item: len(item[1].indexes_by_column), default=None)
