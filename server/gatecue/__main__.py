@@ -1,0 +1,3 @@
+from gatecue.cli import cli
+
+cli()

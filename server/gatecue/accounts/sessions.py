@@ -1,0 +1,91 @@
+"""Bearer tokens. Each is a JWT that names a session row, so deleting the row revokes it."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy.orm import Session
+
+from gatecue.accounts.models import AuthSession, User
+from gatecue.clock import get_current_time
+from gatecue.errors import ApiError, ErrorCode
+from gatecue.events.publisher import EventType, publish_event
+from gatecue.settings import get_settings
+
+JWT_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+LAST_USED_RESOLUTION = timedelta(hours=1)
+BEARER_CHALLENGE = {"WWW-Authenticate": "Bearer"}
+
+
+@dataclass(frozen=True)
+class Identity:
+    user: User
+    auth_session: AuthSession
+
+
+def build_unauthorized_error() -> ApiError:
+    message = "The bearer token is missing, invalid, expired or revoked."
+    return ApiError(ErrorCode.UNAUTHORIZED, message, BEARER_CHALLENGE)
+
+
+def build_account_deleted_error() -> ApiError:
+    message = "The bearer token's account was deleted."
+    return ApiError(ErrorCode.ACCOUNT_DELETED, message, BEARER_CHALLENGE)
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def issue_token(session: Session, user: User, *, is_from_link: bool = False) -> str:
+    auth_session = AuthSession(user_id=user.id, is_from_link=is_from_link)
+    session.add(auth_session)
+    session.flush()
+    claims = {"sub": str(user.id), "sid": str(auth_session.id)}
+    return jwt.encode(claims, load_signing_key(), JWT_ALGORITHM)
+
+
+def authenticate_token(session: Session, token: str) -> Identity:
+    try:
+        claims = jwt.decode(token, load_signing_key(), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise build_unauthorized_error() from error
+
+    row = session.execute(
+        select(User, AuthSession)
+        .outerjoin(AuthSession, and_(AuthSession.id == UUID(claims["sid"]), ~is_session_expired()))
+        .where(User.id == UUID(claims["sub"]))
+    ).one_or_none()
+    if row is None:
+        raise build_account_deleted_error()
+    user, auth_session = row
+    if auth_session is None:
+        raise build_unauthorized_error()
+
+    now = get_current_time()
+    if now - auth_session.last_used_at > LAST_USED_RESOLUTION:
+        session.execute(
+            update(AuthSession).where(AuthSession.id == auth_session.id).values(last_used_at=now)
+        )
+        session.commit()
+    return Identity(user, auth_session)
+
+
+def is_session_expired() -> ColumnElement[bool]:
+    return AuthSession.last_used_at < get_current_time() - SESSION_IDLE_TIMEOUT
+
+
+def revoke_sessions(session: Session, user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.user_id == user_id, *conditions))
+    publish_event(session, user_id, EventType.SESSIONS_REVOKED)
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Reload the user and serialize their writes until the transaction ends."""
+    user = session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    if user is None:
+        raise build_account_deleted_error()
+    return user

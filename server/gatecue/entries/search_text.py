@@ -1,0 +1,62 @@
+"""The indexed text of the Hub search, and the LIKE patterns that match it.
+
+The text is a list of words with a space on both sides of each, so "% oak %" matches a whole word
+and "% oak%" a prefix. A trigram index serves both, also for one or two characters.
+"""
+
+from dataclasses import dataclass
+
+from gatecue.geocoding.normalizer import expand_word, fold_text, normalize_street, split_words
+
+MAX_QUERY_WORD_COUNT = 12
+
+# Every clause must match. A clause matches if any of its patterns does.
+Clauses = list[tuple[str, ...]]
+
+
+@dataclass(frozen=True)
+class QueryPatterns:
+    whole_word_clauses: Clauses
+    prefix_clauses: Clauses
+
+
+def find_literal_tokens(text: str) -> list[str]:
+    """Return the tokens with % or _, which the normalizer would drop as punctuation."""
+    return [token for token in fold_text(text).split() if "%" in token or "_" in token]
+
+
+def escape_like_pattern(text: str) -> str:
+    return text.replace("\\", r"\\").replace("%", r"\%").replace("_", r"\_")
+
+
+def build_search_text(*texts: str) -> str:
+    words: list[str] = []
+    for text in texts:
+        typed_words = split_words(text)
+        words += normalize_street(text).split()
+        words += [*typed_words, *map(expand_word, typed_words), *find_literal_tokens(text)]
+    return f" {' '.join(dict.fromkeys(words))} "
+
+
+def build_query_patterns(query: str) -> QueryPatterns:
+    literal_clauses: Clauses = [
+        (f"%{escape_like_pattern(token)}%",) for token in find_literal_tokens(query)
+    ]
+    typed_words = split_words(query)[:MAX_QUERY_WORD_COUNT]
+    canonical_words = normalize_street(query).split()[:MAX_QUERY_WORD_COUNT]
+    prefix_clauses = [
+        build_prefix_clause(typed, canonical, is_last=index == len(typed_words) - 1)
+        for index, (typed, canonical) in enumerate(zip(typed_words, canonical_words, strict=True))
+    ]
+    return QueryPatterns(
+        whole_word_clauses=[(f"% {word} %",) for word in canonical_words] + literal_clauses,
+        prefix_clauses=prefix_clauses + literal_clauses,
+    )
+
+
+def build_prefix_clause(typed_word: str, canonical_word: str, *, is_last: bool) -> tuple[str, ...]:
+    if typed_word.isdigit() and not is_last:
+        return (f"% {typed_word} %",)  # "45 oak" must not find 450 Oak Street.
+    if canonical_word.startswith(typed_word):
+        return (f"% {typed_word}%",)
+    return (f"% {typed_word}%", f"% {canonical_word} %")
