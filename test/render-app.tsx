@@ -8,6 +8,10 @@ export async function renderApp(
   { runtime, services }: TestRuntime,
   { hasMap = true } = {},
 ) {
+  // Library timers then fire only while a test waits, and never outside `act`.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   const appServices = { ...services, MapView: hasMap ? FakeMapView : null };
   render(<App runtime={runtime} services={appServices} />);
   await act(() => runtime.syncEngine.synchronize());

@@ -15,8 +15,10 @@ function getKeys(texts) {
     .sort();
 }
 
+/** Skips singular forms, which may spell out the count. */
 function getPlaceholders(texts) {
   return flattenTexts(texts)
+    .filter(([key]) => !key.endsWith('_one'))
     .flatMap(([key, text]) =>
       (text.match(/{{.+?}}/g) ?? []).map(
         placeholder => `${key} ${placeholder}`,

@@ -14,7 +14,7 @@ const FUZZY_OPTIONS = { threshold: 0.35, ignoreLocation: true };
 const searchTextCache = new WeakMap<AddressFields, SearchText>();
 
 /**
- * Returns the addresses that contain every word of `query`, best match first; equal matches keep
+ * Returns the addresses with a word that starts with each word of `query`, best match first; equal matches keep
  * the order of `addresses`. Fuzzy matching runs only when there is none, so "1204" does not
  * return 1240 beside 1204.
  */
@@ -60,18 +60,16 @@ function findFuzzyMatches<Address extends AddressFields>(
     .flatMap(result => addresses[result.refIndex] ?? []);
 }
 
-/** Lower is better: a whole word, a prefix, a substring, a prefix in the notes, no match. */
+/** Lower is better: a whole word, a prefix, a prefix in the notes, no match. */
 function getMatchCost(
   { primary, secondary }: SearchText,
   word: string,
 ): number {
-  if (!primary.includes(word)) {
-    return secondary.includes(` ${word}`) ? 3 : Infinity;
+  const prefix = ` ${word}`;
+  if (primary.includes(prefix)) {
+    return primary.includes(`${prefix} `) ? 0 : 1;
   }
-  if (primary.includes(` ${word} `)) {
-    return 0;
-  }
-  return primary.includes(` ${word}`) ? 1 : 2;
+  return secondary.includes(prefix) ? 2 : Infinity;
 }
 
 function getSearchText(address: AddressFields): SearchText {

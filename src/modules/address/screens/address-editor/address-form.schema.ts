@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { Coordinates } from '../../../../shared/geo';
+import { ALERT_DISTANCES_FT } from '../../../alert/alert-distance.util';
 import { ADDRESS_LIMITS } from '../../address.constant';
 import type { AddressFields } from '../../store/address.types';
 
@@ -76,7 +77,7 @@ export function createAddressFormSchema(
     instructions: createTextSchema(ADDRESS_LIMITS.instructions),
     privateNotes: createTextSchema(ADDRESS_LIMITS.privateNotes),
     alertEnabled: z.boolean(),
-    alertDistanceFt: z.number().nullable(),
+    alertDistanceFt: z.literal(ALERT_DISTANCES_FT).nullable(),
     shared: z.boolean(),
   });
 }
