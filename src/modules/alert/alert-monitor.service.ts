@@ -7,7 +7,9 @@ import type {
 } from '../../core/services';
 import type { Coordinates } from '../../shared/geo';
 import type { AppStore } from '../../store';
+import { observeStore } from '../../store/observe-store';
 import { selectAddresses } from '../address/store/address.selector';
+import type { SavedAddress } from '../address/store/address.types';
 import {
   createLocationTracker,
   type TrackingMode,
@@ -65,7 +67,6 @@ export function createAlertMonitor({
     getBackgroundOptions,
   );
   let knownAddresses = selectAddresses(store.getState());
-  let wasMonitoring = false;
   let isActive = false;
 
   // Registered before `whenReady` resolves, so that the event that starts a headless task is not lost.
@@ -74,7 +75,8 @@ export function createAlertMonitor({
     location.onBackgroundTrackingEnd(handleBackgroundTrackingEnd),
     location.onStatusChange(refreshStatus),
     lifecycle.onChange(handleLifecycleChange),
-    store.subscribe(handleStateChange),
+    store.subscribe(updateTrackingMode),
+    observeStore(store, selectAddresses, handleAddressesChange),
   ];
   const whenActive = activateMonitor();
 
@@ -146,6 +148,7 @@ export function createAlertMonitor({
     }
     store.dispatch(monitoringStopped(reason ?? null));
     await Promise.all([
+      delivery.cancelSpeech(),
       reason && delivery.notifyMonitoringStopped(reason),
       updateTrackingMode(),
       saveState(),
@@ -181,19 +184,10 @@ export function createAlertMonitor({
     }
   }
 
-  function handleStateChange(): void {
-    const isMonitoring = selectIsMonitoring(store.getState());
-    if (wasMonitoring && !isMonitoring) {
-      delivery.cancelSpeech();
-    }
-    wasMonitoring = isMonitoring;
-
+  function handleAddressesChange(addresses: SavedAddress[]): void {
     const previousAddresses = knownAddresses;
-    knownAddresses = selectAddresses(store.getState());
-    if (knownAddresses !== previousAddresses) {
-      detector.markStopsSavedOnSite(previousAddresses);
-    }
-    updateTrackingMode();
+    knownAddresses = addresses;
+    detector.markStopsSavedOnSite(previousAddresses);
   }
 
   async function getCurrentPosition(): Promise<Coordinates | null> {
