@@ -66,6 +66,8 @@ export function createPersistence({
       },
       writeFailHandler: () => reportWriteResult(true),
     };
+    // A late response to the previous user's request must not reach this user's storage.
+    resetUserData();
     store.replaceReducer(
       persistReducer(config, rootReducer) as unknown as Reducer<RootState>,
     );
@@ -76,7 +78,7 @@ export function createPersistence({
 
   async function flush(): Promise<void> {
     if (!active) {
-      return;
+      throw new Error('flush requires an open user storage');
     }
     const { persistor, userStorage } = active;
     try {

@@ -78,7 +78,7 @@ export const accountRoutes: Routes = {
   'POST /auth/verify': ({ state, body }) => {
     const email = state.emailsByLinkToken.get(body.token);
     if (!email) {
-      throw new ApiFailure(400, 'link_invalid');
+      throw new ApiFailure(401, 'link_invalid');
     }
     state.emailsByLinkToken.delete(body.token);
     const user = findUser(state, email) ?? createUser(state, { email });

@@ -69,9 +69,10 @@ export const addressRoutes: Routes = {
     const updatedAt = clampTime(state, body.updatedAt);
     if (!row || updatedAt > row.updatedAt) {
       const key = { id, ownerId: getUser().id };
+      const shared = row?.address === null ? false : body.shared;
       return {
         status: 200,
-        data: storeAddress(state, key, { ...body, updatedAt }),
+        data: storeAddress(state, key, { ...body, shared, updatedAt }),
       };
     }
     if (!row.address) {

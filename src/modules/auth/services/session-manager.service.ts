@@ -15,7 +15,7 @@ import {
   verifyMagicLink,
 } from '../repositories/auth.repository';
 import { accountReceived } from '../store/account.slice';
-import { selectUser } from '../store/session.selector';
+import { selectSessionStatus, selectUser } from '../store/session.selector';
 import {
   linkAccepted,
   type SessionEndReason,
@@ -30,6 +30,7 @@ export interface SessionManager {
   restore(): Promise<void>;
   /** Discards unreadable stored data, so that sync downloads it again. */
   resetStoredData(): Promise<void>;
+  /** Signs another user out first, and keeps that user's data if it has unsynced changes. */
   start(session: AuthResponse): Promise<void>;
   /** Resolves to null when the link is for another account and `confirmSwitch` resolves to false. */
   signInWithLink(
@@ -92,11 +93,14 @@ export function createSessionManager({
   }
 
   async function start(session: AuthResponse): Promise<void> {
+    if (isAnotherUserSignedIn(session.user)) {
+      await signOut({ keepsData: selectUnsyncedCount(store.getState()) > 0 });
+    }
     await sessionStorage.save(session);
-    if (!selectUser(store.getState())) {
+    if (!isSignedIn()) {
       await restore();
     }
-    if (selectUser(store.getState())) {
+    if (isSignedIn()) {
       store.dispatch(accountReceived(session.user));
     }
   }
@@ -107,11 +111,12 @@ export function createSessionManager({
     store.dispatch(sessionEnded(options.reason));
     await Promise.all([persistence.close(), sessionStorage.clear()]);
     if (user && !options.keepsData) {
-      await persistence.remove(user.id);
+      // Data that cannot be removed stays under the user's id, where no other user reads it.
+      await persistence.remove(user.id).catch(() => undefined);
     }
   }
 
-  async function signOut(keepsData: boolean): Promise<void> {
+  async function signOut({ keepsData }: { keepsData: boolean }): Promise<void> {
     const token = await sessionStorage.readToken().catch(() => null);
     if (token) {
       revokeInBackground(token);
@@ -129,9 +134,12 @@ export function createSessionManager({
     store.dispatch(linkAccepted());
   }
 
+  function isSignedIn(): boolean {
+    return selectSessionStatus(store.getState()) === 'signedIn';
+  }
+
   function isAnotherUserSignedIn(user: User): boolean {
-    const currentUser = selectUser(store.getState());
-    return currentUser !== null && currentUser.id !== user.id;
+    return isSignedIn() && selectUser(store.getState())?.id !== user.id;
   }
 
   return {
@@ -164,14 +172,11 @@ export function createSessionManager({
         revokeInBackground(session.token);
         return null;
       }
-      await enqueue(async () => {
-        await signOut(selectUnsyncedCount(store.getState()) > 0);
-        await startLinkSession(session);
-      });
+      await enqueue(() => startLinkSession(session));
       return session;
     },
 
-    signOut: () => enqueue(() => signOut(false)),
+    signOut: () => enqueue(() => signOut({ keepsData: false })),
 
     deleteAccount: () =>
       enqueue(async () => {

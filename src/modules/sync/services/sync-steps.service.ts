@@ -38,7 +38,8 @@ export interface SyncContext {
   signal: AbortSignal;
 }
 
-const PUSH_BATCH_SIZE = 8;
+/** Requests in flight at once. Their results reach the store in one action. */
+const PUSH_BATCH_SIZE = 20;
 
 export async function pushAddresses(context: SyncContext): Promise<void> {
   const pendingRecords = selectPendingRecords(context.store.getState());

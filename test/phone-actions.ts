@@ -1,0 +1,66 @@
+import {
+  selectAddressById,
+  selectAddresses,
+} from '../src/modules/address/store/address.selector';
+import { saveAddress } from '../src/modules/address/store/address.thunk';
+import type { AddressFields } from '../src/modules/address/store/address.types';
+import { buildAddressFields } from './builders';
+import type { TestRuntime } from './test-runtime';
+
+export function synchronize(phone: TestRuntime) {
+  return phone.runtime.syncEngine.synchronize();
+}
+
+/** Saves a new address, or replaces the fields of `id`, and waits for the sync attempt. */
+export async function saveAndSync(
+  phone: TestRuntime,
+  { id, shared, ...fields }: Partial<AddressFields & SaveOptions> = {},
+) {
+  const savedId = await phone.store.dispatch(
+    saveAddress({ id, shared, fields: buildAddressFields(fields) }),
+  );
+  await synchronize(phone);
+  return savedId;
+}
+
+interface SaveOptions {
+  id: string;
+  shared: boolean;
+}
+
+export function reconnect(phone: TestRuntime) {
+  phone.services.network.setOnline(true);
+  return synchronize(phone);
+}
+
+export function getAddress(phone: TestRuntime, id: string) {
+  return selectAddressById(phone.store.getState(), id);
+}
+
+export function getAddresses(phone: TestRuntime) {
+  return selectAddresses(phone.store.getState());
+}
+
+export function getRequests(phone: TestRuntime, method: string) {
+  return phone.connection.requests.filter(request => request.method === method);
+}
+
+/** Resolves after every promise chain that needs no timer has settled. */
+export function flushPromises() {
+  return new Promise(resolve => setTimeout(resolve));
+}
+
+/** Delays the response to the next request with `method` until the returned function is called. */
+export function holdNextResponse(phone: TestRuntime, method: string) {
+  let release = () => {};
+  const whenReleased = new Promise<void>(resolve => (release = resolve));
+  phone.connection.intercept = async (request, forward) => {
+    const response = forward();
+    if (request.method === method) {
+      phone.connection.intercept = (_request, forwardNext) => forwardNext();
+      await whenReleased;
+    }
+    return response;
+  };
+  return release;
+}
