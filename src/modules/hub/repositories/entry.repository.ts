@@ -7,7 +7,7 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_ENTRY_COUNT = 50;
 export const MAX_RADIUS_MI = 10;
 
-export type ReportReason = components['schemas']['ReportReason'];
+export type ReportReason = components['schemas']['ReportCreate']['reason'];
 
 export interface SearchArea extends Coordinates {
   radiusMi: number;

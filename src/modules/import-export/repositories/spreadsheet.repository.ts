@@ -18,11 +18,9 @@ export async function uploadSpreadsheet(
   file: PickedFile,
   { signal, onProgress }: UploadOptions,
 ): Promise<string> {
-  const body = new FormData();
-  body.append('file', file.formDataValue);
   const response = await apiClient.postForm<Pick<ImportJob, 'id'>>(
     '/imports',
-    body,
+    { file: file.formDataValue },
     {
       signal,
       timeout: TRANSFER_TIMEOUT_MS,

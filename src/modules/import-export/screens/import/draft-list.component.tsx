@@ -78,7 +78,9 @@ export function DraftList({ drafts, addedCount }: DraftListProps): ReactNode {
           count: idsToDismiss.length,
         })}
         message={t('importExport.drafts.dismissMessage')}
-        confirmLabel={t('importExport.drafts.dismiss')}
+        confirmLabel={t('importExport.drafts.dismissConfirm', {
+          count: idsToDismiss.length,
+        })}
         onConfirm={confirmDismissal}
         onClose={() => setIdsToDismiss([])}
       />

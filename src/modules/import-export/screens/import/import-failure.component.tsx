@@ -53,7 +53,11 @@ export function ImportFailure({
         }
         tone={needsOtherFile ? 'danger' : 'warning'}
         title={t(`importExport.failure.${failure}.title`)}
-        message={t(`importExport.failure.${failure}.message`)}
+        message={
+          needsOtherFile
+            ? t(`errors.${failure}`)
+            : t(`importExport.failure.${failure}.message`)
+        }
       />
     </ScrollScreen>
   );
