@@ -22,6 +22,10 @@ export function showToast(message: string, type: ToastType = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 const toastConfig: ToastConfig = {
   success: ({ text1 }) => <ToastBody icon="checkmark-circle" message={text1} />,
   info: ({ text1 }) => <ToastBody icon="information-circle" message={text1} />,

@@ -10,7 +10,7 @@ import { CodeChip } from '../code/code-chip.component';
 
 interface StopCardProps extends PropsWithChildren {
   title: string;
-  /** Empty parts are omitted. */
+  /** Parts that are empty or repeat `title` are omitted. */
   subtitleParts: string[];
   code: string;
   distanceText: string | null;
@@ -29,7 +29,9 @@ export function StopCard({
   children,
 }: StopCardProps): ReactNode {
   const { t } = useTranslation();
-  const subtitle = subtitleParts.filter(Boolean).join(' · ');
+  const subtitle = subtitleParts
+    .filter(part => part !== '' && part !== title)
+    .join(' · ');
   return (
     <Touchable onPress={() => onPress()}>
       <Card style={style}>

@@ -18,6 +18,7 @@ import { createStyleHook, radius, spacing, type Tone } from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { IconCircle } from '../base/icon-circle.component';
 import type { IconName } from '../base/icon.component';
+import { hideToast } from '../feedback/toast.component';
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -47,7 +48,9 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    // Either would cover the sheet's buttons.
     Keyboard.dismiss();
+    hideToast();
     modalRef.current?.present();
   }, []);
   useAndroidBack(onClose);

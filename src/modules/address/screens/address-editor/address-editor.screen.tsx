@@ -76,7 +76,11 @@ export function AddressEditorScreen(
         onChangeText={streetLookup.setQuery}
       />
       <StreetCandidates lookup={streetLookup} />
-      <PinField control={control} onMove={streetLookup.movePin} />
+      <PinField
+        control={control}
+        isUnconfirmed={streetLookup.candidates !== null}
+        onMove={streetLookup.movePin}
+      />
       <FormTextField
         control={control}
         name="gateCode"

@@ -184,6 +184,14 @@ describe('a saved address', () => {
     expect(body).not.toHaveProperty('shared');
   });
 
+  it('warns that the pin has not moved when only the street text changes', async () => {
+    await openSavedAddress();
+
+    await fillField('Street', '18 birch');
+
+    expect(await screen.findByText(/The pin hasn’t moved/)).toBeOnTheScreen();
+  });
+
   it('keeps the edits when discarding is cancelled', async () => {
     await openSavedAddress();
     await fillField('Gate code', '9900');

@@ -26,7 +26,7 @@ const TYPED_UNIT_PATTERN =
 const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 export interface StreetLookup {
-  /** Null until the driver types a street, and again after a choice. */
+  /** Null until the driver types a street, and again once the pin moves. */
   candidates: UseQueryResult<GeocodeCandidate[]> | null;
   isLocating: boolean;
   setQuery: (query: string) => void;
@@ -64,6 +64,7 @@ export function useStreetLookup(
 
   function movePin({ lat, lng }: Coordinates): void {
     form.setValue('coordinates', { lat, lng }, AS_USER_EDIT);
+    setQuery('');
   }
 
   function fillIfEmpty(
@@ -81,7 +82,6 @@ export function useStreetLookup(
     fillIfEmpty('label', candidate.street);
     form.setValue('street', candidate.street, AS_USER_EDIT);
     movePin(candidate);
-    setQuery('');
   }
 
   async function selectCurrentPosition(): Promise<void> {
@@ -93,7 +93,6 @@ export function useStreetLookup(
       return;
     }
     movePin(position);
-    setQuery('');
     // The address can be saved with this label while the lookup is slow or fails.
     const fallbackLabel = formatCoordinates(position);
     fillIfEmpty('label', fallbackLabel);

@@ -8,7 +8,12 @@ import type {
   MapViewHandle,
 } from '../../../../../core/services';
 import { useServices } from '../../../../../core/services/services.context';
-import { AppText, FieldError, Icon } from '../../../../../shared/components';
+import {
+  AppText,
+  FieldError,
+  Icon,
+  Notice,
+} from '../../../../../shared/components';
 import { type Coordinates, formatCoordinates } from '../../../../../shared/geo';
 import { createStyleHook, radius, spacing } from '../../../../../shared/theme';
 import { useRuntime } from '../../../../../store/runtime.context';
@@ -26,10 +31,16 @@ const COUNTRY_REGION: MapRegion = {
 
 interface PinFieldProps {
   control: AddressForm['control'];
+  /** The street text changed after the pin was set. */
+  isUnconfirmed: boolean;
   onMove: (coordinates: Coordinates) => void;
 }
 
-export function PinField({ control, onMove }: PinFieldProps): ReactNode {
+export function PinField({
+  control,
+  isUnconfirmed,
+  onMove,
+}: PinFieldProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { MapView } = useServices();
@@ -79,7 +90,14 @@ export function PinField({ control, onMove }: PinFieldProps): ReactNode {
           </View>
         </View>
       )}
-      {pin && (
+      {pin && isUnconfirmed && (
+        <Notice
+          icon="pin-outline"
+          tone="warning"
+          message={t('address.editor.pinUnchanged')}
+        />
+      )}
+      {pin && !isUnconfirmed && (
         <View style={styles.coordinates}>
           <Icon name="checkmark-circle" size={16} color="success" />
           <AppText
