@@ -72,7 +72,6 @@ function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="SharedDetail" component={SharedDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
             <Stack.Screen
@@ -89,6 +88,11 @@ function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen
+        name="Privacy"
+        component={PrivacyScreen}
+        navigationKey={userId ?? 'signedOut'}
+      />
     </Stack.Navigator>
   );
 }
