@@ -210,12 +210,6 @@ describe('failed read', () => {
 });
 
 describe('failed write', () => {
-  beforeEach(() => {
-    // redux-persist logs each failed write outside production.
-    jest.spyOn(console, 'error').mockImplementation();
-  });
-  afterEach(() => jest.restoreAllMocks());
-
   it('rejects the save and restores the previous version', async () => {
     const phone = await createTestRuntime();
     const id = await saveAndSync(phone, { gateCode: '1111' });

@@ -61,10 +61,11 @@ export function createPersistence({
       getStoredState: async () => storedState,
       storage: {
         getItem: userStorage.read,
-        setItem: (_key, state: StoredState) => userStorage.write(state),
+        // Does the work of `writeFailHandler`, which also logs to the console.
+        setItem: (_key, state: StoredState) =>
+          userStorage.write(state).catch(() => reportWriteResult(true)),
         removeItem: userStorage.remove,
       },
-      writeFailHandler: () => reportWriteResult(true),
     };
     // A late response to the previous user's request must not reach this user's storage.
     resetUserData();

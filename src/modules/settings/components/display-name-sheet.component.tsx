@@ -57,7 +57,6 @@ export function DisplayNameSheet({
     >
       <DisplayNameField
         isInSheet
-        isLabelHidden
         control={form.control}
         name="displayName"
         returnKeyType="done"
