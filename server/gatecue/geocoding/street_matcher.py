@@ -22,19 +22,20 @@ from gatecue.geocoding.vocabulary import (
 class Cost(IntEnum):
     """What each difference between the typed text and an address adds to a match's cost."""
 
+    UNTYPED_ENDING = 1
     MISPLACED_SPACE = 2
     OMITTED_STREET_TYPE = 4
+    MISSING_LAST_LETTER = 5
     TYPO = 6
     UNFINISHED_WORD = 7
     OMITTED_DIRECTIONAL = 7
-    UNTYPED_ENDING = 1
     OMITTED_WORD = 9
     WRONG_STREET_TYPE = 12
     EXTRA_DIRECTIONAL = 12
 
 
 def _build_spellings() -> dict[str, tuple[str, ...]]:
-    spellings: defaultdict[str, list[str]] = defaultdict(list)
+    spellings: defaultdict[str, list[str]] = defaultdict(list, center=["centre"])
     for table in (
         STREET_TYPES_BY_ABBREVIATION,
         DIRECTIONALS_BY_ABBREVIATION,
@@ -145,6 +146,8 @@ def compare_words(name_word: str, typed_word: str) -> int | None:
     if typed_word[0].isdigit():
         is_unfinished_ordinal = name_word[:-1] == typed_word and not typed_word.isdigit()
         return Cost.UNFINISHED_WORD if is_unfinished_ordinal else None
+    if len(typed_word) >= 4 and typed_word == name_word[:-1]:
+        return Cost.MISSING_LAST_LETTER
     if any(spelling.startswith(typed_word) for spelling in spellings):
         return Cost.UNFINISHED_WORD
     # Likewise "rd" is not a misspelled "dr", nor "west" a misspelled "east".

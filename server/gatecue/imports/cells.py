@@ -20,9 +20,13 @@ _MAX_EXACT_DIGIT_COUNT = 15
 
 
 class Cell(NamedTuple):
-    text: str
+    raw_text: str
     # The spreadsheet program turned what was typed into a date, an error or a rounded number.
     is_converted: bool = False
+
+    @property
+    def text(self) -> str:
+        return self.raw_text.strip()
 
 
 EMPTY_CELL = Cell("")
@@ -41,7 +45,7 @@ def read_xlsx_cell(cell: XlsxCell | MergedCell) -> Cell:
             return EMPTY_CELL
         case str(text):
             text = _UNSTORABLE_CHARACTER.sub("", unescape(text))
-            return Cell(text.strip(), is_converted=cell.data_type == "e")
+            return Cell(text, is_converted=cell.data_type == "e")
         case bool(flag):
             return Cell(str(flag).upper())
         case int(number) | float(number) if float(number).is_integer():

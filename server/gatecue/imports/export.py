@@ -93,7 +93,9 @@ def build_workbook(addresses: Sequence[AddressFields], language: Language) -> by
     sheet.append(header_cells)
     for address in addresses:
         sheet.append(
-            _build_text_cell(sheet, value) if isinstance(value, str) else value
+            _build_text_cell(sheet, value)
+            if isinstance(value, str)
+            else _build_number_cell(sheet, value)
             for value in _list_values(address, texts)
         )
 
@@ -102,7 +104,7 @@ def build_workbook(addresses: Sequence[AddressFields], language: Language) -> by
     return output.getvalue()
 
 
-def _list_values(address: AddressFields, texts: ExportTexts) -> list[str | float | None]:
+def _list_values(address: AddressFields, texts: ExportTexts) -> list[str | float]:
     return [
         address.label,
         address.street,
@@ -113,9 +115,16 @@ def _list_values(address: AddressFields, texts: ExportTexts) -> list[str | float
         address.lat,
         address.lng,
         texts.yes if address.alert_enabled else texts.no,
-        address.alert_distance_ft,
+        address.alert_distance_ft or "",
         *(value for extra in address.extra_codes for value in (extra.label, extra.code)),
     ]
+
+
+def _build_number_cell(sheet: WriteOnlyWorksheet, number: float) -> Cell:
+    # openpyxl would round a coordinate to 16 significant digits.
+    cell = WriteOnlyCell(sheet, repr(number))
+    cell.data_type = "n"
+    return cell
 
 
 def _build_text_cell(sheet: WriteOnlyWorksheet, text: str) -> Cell:

@@ -22,7 +22,6 @@ _FLAGS_BY_WORD = {
     **dict.fromkeys(("", "yes", "si", "true", "verdadero", "1"), True),
     **dict.fromkeys(("no", "false", "falso", "0"), False),
 }
-_NO_POSITION = Position(0, 0)
 
 
 class InvalidRowError(Exception):
@@ -38,7 +37,9 @@ def parse_row(row: SheetRow) -> ImportRow:
     label = _get_text(row, Column.LABEL) or street_line[:MAX_LABEL_LENGTH].rstrip()
     street = _append_locality(street_line, row)
     try:
-        fields = _read_fields(row, label, street)
+        _check_alignment(row)
+        position = _read_position(row)
+        fields = _read_fields(row, label, street, position)
     except InvalidRowError as error:
         return ImportRow(
             sheet_name=row.sheet_name,
@@ -50,31 +51,35 @@ def parse_row(row: SheetRow) -> ImportRow:
             error_field=error.field,
         )
 
-    has_position = (fields.lat, fields.lng) != _NO_POSITION
     return ImportRow(
         sheet_name=row.sheet_name,
         row_number=row.row_number,
-        match_status="ready" if has_position else "needs_pin",
-        **fields.model_dump(exclude=None if has_position else {"lat", "lng"}),
+        match_status="ready" if position else "needs_pin",
+        **fields.model_dump(exclude=None if position else {"lat", "lng"}),
     )
 
 
-def _read_fields(row: SheetRow, label: str, street: str) -> AddressFields:
-    """Validate `row` by the rules of a saved address. Raises InvalidRowError."""
+def _check_alignment(row: SheetRow) -> None:
     # An unquoted delimiter shifts every later value into the wrong column.
     if any(cell.text for cell in row.cells[len(row.header.titles) :]):
         raise InvalidRowError(ImportRowErrorCode.MISALIGNED_ROW)
-    position = _read_position(row)
+
+
+def _read_fields(
+    row: SheetRow, label: str, street: str, position: Position | None
+) -> AddressFields:
+    """Validate `row` by the rules of a saved address. Raises InvalidRowError."""
     gate_code = _read_code(_get_cell(row, Column.GATE_CODE), ImportRowField.GATE_CODE)
-    if not street and position == _NO_POSITION and not (label and gate_code):
+    if not street and position is None and not (label and gate_code):
         raise InvalidRowError(ImportRowErrorCode.MISSING_ADDRESS, ImportRowField.STREET)
 
+    lat, lng = position or (0, 0)
     alert_distance = _get_text(row, Column.ALERT_DISTANCE)
     values = {
-        "label": label or f"{position.lat:.5f}, {position.lng:.5f}",
+        "label": label or f"{lat:.5f}, {lng:.5f}",
         "street": street,
-        "lat": position.lat,
-        "lng": position.lng,
+        "lat": lat,
+        "lng": lng,
         "unit_info": _get_text(row, Column.UNIT),
         "gate_code": gate_code,
         "extra_codes": _read_extra_codes(row),
@@ -114,11 +119,13 @@ def _append_locality(street_line: str, row: SheetRow) -> str:
     return _join(", ", street_line, city, _join(" ", state, zip_code))
 
 
-def _read_position(row: SheetRow) -> Position:
+def _read_position(row: SheetRow) -> Position | None:
     lat_text, lng_text = _get_text(row, Column.LATITUDE), _get_text(row, Column.LONGITUDE)
     if not lat_text and not lng_text:
-        return _NO_POSITION
-    return Position(_parse_coordinate(lat_text, 90), _parse_coordinate(lng_text, 180))
+        return None
+    position = Position(_parse_coordinate(lat_text, 90), _parse_coordinate(lng_text, 180))
+    # Other programs write 0, 0 for an address that they could not locate.
+    return None if position == (0, 0) and not row.header.is_export else position
 
 
 def _parse_coordinate(text: str, max_degrees: int) -> float:
@@ -167,7 +174,8 @@ def _get_cell(row: SheetRow, column: Column | ExtraCodeColumn) -> Cell:
 
 
 def _get_text(row: SheetRow, column: Column | ExtraCodeColumn) -> str:
-    return _get_cell(row, column).text
+    cell = _get_cell(row, column)
+    return cell.raw_text if row.header.is_export else cell.text
 
 
 def _join(separator: str, *parts: str) -> str:
