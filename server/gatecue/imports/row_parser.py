@@ -61,7 +61,8 @@ def parse_row(row: SheetRow) -> ImportRow:
 
 def _check_alignment(row: SheetRow) -> None:
     # An unquoted delimiter shifts every later value into the wrong column.
-    if any(cell.text for cell in row.cells[len(row.header.titles) :]):
+    has_extra_value = any(cell.text for cell in row.cells[len(row.header.titles) :])
+    if has_extra_value or len(row.cells) > max(len(row.header.titles), row.usual_cell_count):
         raise InvalidRowError(ImportRowErrorCode.MISALIGNED_ROW)
 
 
@@ -121,7 +122,8 @@ def _append_locality(street_line: str, row: SheetRow) -> str:
 
 def _read_position(row: SheetRow) -> Position | None:
     lat_text, lng_text = _get_text(row, Column.LATITUDE), _get_text(row, Column.LONGITUDE)
-    if not lat_text and not lng_text:
+    # Placeholders such as "n/a" and "#VALUE!" count as empty.
+    if not re.search(r"\d", lat_text + lng_text):
         return None
     position = Position(_parse_coordinate(lat_text, 90), _parse_coordinate(lng_text, 180))
     # Other programs write 0, 0 for an address that they could not locate.

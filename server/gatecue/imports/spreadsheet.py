@@ -3,6 +3,7 @@
 import csv
 import io
 import itertools
+import statistics
 import zipfile
 from collections.abc import Iterable, Iterator
 from contextlib import closing
@@ -44,6 +45,8 @@ class SheetRow:
     row_number: int
     header: Header
     cells: list[Cell]
+    # Exceeds the header's length where a program ends every data row with a delimiter.
+    usual_cell_count: int
 
 
 def read_spreadsheet(extension: str, content: bytes) -> list[SheetRow]:
@@ -125,10 +128,13 @@ def _collect_rows(rows_by_sheet: dict[str, Iterator[NumberedRow]]) -> list[Sheet
             continue
         has_header = True
         header_row_number, header = found
+        usual_cell_count = statistics.median_low(
+            len(cells) for row_number, cells in leading_rows if row_number >= header_row_number
+        )
         for row_number, cells in itertools.chain(leading_rows, rows):
             is_repeated_header = tuple(cell.text for cell in cells) == header.titles
             if row_number > header_row_number and not is_repeated_header:
-                sheet_rows.append(SheetRow(sheet_name, row_number, header, cells))
+                sheet_rows.append(SheetRow(sheet_name, row_number, header, cells, usual_cell_count))
             if len(sheet_rows) > MAX_ROW_COUNT:
                 raise SpreadsheetError(ErrorCode.TOO_MANY_ROWS)
     if has_content and not has_header:

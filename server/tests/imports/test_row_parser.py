@@ -78,8 +78,9 @@ def test_reads_hemisphere_letters():
     assert (row.lat, row.lng) == (42.5, -71.25)
 
 
-def test_zero_coordinates_count_as_missing():
-    assert parse_csv("address,lat,lng", "3 Fig Ln,0,0").match_status == "needs_pin"
+@pytest.mark.parametrize("coordinates", ["0,0", "n/a,n/a", "#VALUE!,"])
+def test_placeholder_coordinates_count_as_missing(coordinates):
+    assert parse_csv("address,lat,lng", f"3 Fig Ln,{coordinates}").match_status == "needs_pin"
 
 
 @pytest.mark.parametrize(
@@ -109,6 +110,7 @@ def test_value_over_its_limit_makes_the_row_invalid(title, max_length, expected_
         ("address,alert distance (ft)", "3 Fig Ln,77", "invalid_value"),
         ("address,code", "3 Fig Ln,1.23457E+11", "code_not_text"),
         ("address,code", "3 Fig Ln, Exampleton,4821", "misaligned_row"),
+        ("address,code,notes", "3 Fig Ln, Exampleton,4821,", "misaligned_row"),
     ],
 )
 def test_invalid_row_names_its_reason(header, line, expected_code):

@@ -73,6 +73,12 @@ def test_row_number_counts_the_rows_above_it():
     assert read_rows(f"Title\n\n{CLEAN_CSV}".encode())[0].row_number == 4
 
 
+def test_delimiter_at_the_end_of_every_data_row_is_ignored():
+    rows = read_rows(b"address,code\n3 Fig Ln,1,\n5 Fig Ln,2,\n")
+
+    assert [row.gate_code for row in rows] == ["1", "2"]
+
+
 def test_single_column_keeps_its_commas():
     assert read_rows(b"Address\n3 Fig Ln, Exampleton\n")[0].street == "3 Fig Ln, Exampleton"
 
