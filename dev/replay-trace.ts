@@ -1,5 +1,6 @@
 import { selectAddressById } from '../src/modules/address/store/address.selector';
 import { addAddresses } from '../src/modules/address/store/address.thunk';
+import type { AlertDistanceFt } from '../src/modules/alert/alert-distance.util';
 import { getSpeechText } from '../src/modules/alert/alert-text.util';
 import type { Alert } from '../src/modules/alert/alert.types';
 import { selectAlertStates } from '../src/modules/alert/store/alert.selector';
@@ -44,7 +45,8 @@ async function startMonitoring(stops: StopRow[]): Promise<TestRuntime> {
       lat: stop.lat,
       lng: stop.lng,
       gateCode: stop.gate_code,
-      alertDistanceFt: stop.alert_distance_ft,
+      // The monitor accepts any distance; only the API restricts it to the app's options.
+      alertDistanceFt: stop.alert_distance_ft as AlertDistanceFt | null,
     }),
   );
   await app.store.dispatch(addAddresses(fieldsList));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Icon,
@@ -24,6 +24,9 @@ import { selectBackgroundIssue } from '../store/monitoring-issue.selector';
 import { useStyles } from './monitoring-banner.style';
 import { MonitoringNotices } from './monitoring-notices.component';
 
+/** Below this window width the stop's label takes the place of the icon. */
+const MIN_WIDTH_WITH_ICON = 360;
+
 /** Starts and stops monitoring, and opens the Drive screen. */
 export function MonitoringBanner(): ReactNode {
   const styles = useStyles();
@@ -31,6 +34,7 @@ export function MonitoringBanner(): ReactNode {
   const navigation = useNavigation();
   const isMonitoring = useAppSelector(selectIsMonitoring);
   const { startMonitoring, stopMonitoring } = useMonitoringControls();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const action = isMonitoring ? 'stop' : 'start';
   return (
     <View style={styles.container}>
@@ -40,7 +44,10 @@ export function MonitoringBanner(): ReactNode {
           onPress={() => navigation.navigate('Drive')}
           style={styles.summary}
         >
-          {isMonitoring ? <ActiveSummary /> : <InactiveSummary />}
+          {hasIcon && <BannerIcon isMonitoring={isMonitoring} />}
+          <View style={styles.texts}>
+            {isMonitoring ? <ActiveSummary /> : <InactiveSummary />}
+          </View>
         </Touchable>
         <Touchable
           aria-label={t(`alert.banner.${action}Label`)}
@@ -61,19 +68,27 @@ export function MonitoringBanner(): ReactNode {
   );
 }
 
-function InactiveSummary(): ReactNode {
+function BannerIcon({ isMonitoring }: { isMonitoring: boolean }): ReactNode {
   const styles = useStyles();
+  return isMonitoring ? (
+    <View style={styles.activeIcon}>
+      <View style={styles.activeIconBackground} />
+      <Icon name="navigate" color="onBanner" />
+    </View>
+  ) : (
+    <IconCircle name="navigate-outline" />
+  );
+}
+
+function InactiveSummary(): ReactNode {
   const { t } = useTranslation();
   const stopReason = useAppSelector(selectStopReason);
   return (
     <>
-      <IconCircle name="navigate-outline" />
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{t('alert.banner.off')}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {t(`alert.banner.offHint.${stopReason ?? 'default'}`)}
-        </AppText>
-      </View>
+      <AppText variant="rowTitle">{t('alert.banner.off')}</AppText>
+      <AppText variant="secondary" color="textSecondary">
+        {t(`alert.banner.offHint.${stopReason ?? 'default'}`)}
+      </AppText>
     </>
   );
 }
@@ -106,38 +121,29 @@ function ActiveSummary(): ReactNode {
 
   return (
     <>
-      <View style={styles.activeIcon}>
-        <View style={styles.activeIconBackground} />
-        <Icon name="navigate" color="onBanner" />
-      </View>
-      <View style={styles.texts}>
-        <AppText variant="fieldLabel" color="onBanner">
-          {getCaption()}
-        </AppText>
-        {hasAccess && nearestStop ? (
-          <View style={styles.stop}>
-            <AppText
-              variant="rowTitle"
-              color="onBanner"
-              numberOfLines={1}
-              style={styles.stopLabel}
-            >
-              {nearestStop.label}
-            </AppText>
-            <AppText
-              variant="rowTitle"
-              color="onBanner"
-              style={styles.distance}
-            >
-              {`· ${distanceText}`}
-            </AppText>
-          </View>
-        ) : (
-          <AppText variant="rowTitle" color="onBanner">
-            {getPlaceholder()}
+      <AppText variant="fieldLabel" color="onBanner">
+        {getCaption()}
+      </AppText>
+      {hasAccess && nearestStop ? (
+        <View style={styles.stop}>
+          <AppText
+            variant="rowTitle"
+            color="onBanner"
+            numberOfLines={1}
+            style={styles.stopLabel}
+          >
+            {nearestStop.label}
           </AppText>
-        )}
-      </View>
+          <AppText variant="rowTitle" color="onBanner" style={styles.distance}>
+            {`· ${distanceText}`}
+          </AppText>
+          <Icon name="chevron-forward" size={14} color="onBanner" />
+        </View>
+      ) : (
+        <AppText variant="rowTitle" color="onBanner">
+          {getPlaceholder()}
+        </AppText>
+      )}
     </>
   );
 }

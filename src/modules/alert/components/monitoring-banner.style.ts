@@ -35,7 +35,7 @@ export const useStyles = createStyleHook(colors => ({
     opacity: 0.18,
   },
   texts: { flex: 1 },
-  stop: { flexDirection: 'row', gap: spacing.xs },
+  stop: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stopLabel: { flexShrink: 1 },
   distance: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   toggle: {

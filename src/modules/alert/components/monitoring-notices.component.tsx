@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { type IconName, Notice } from '../../../shared/components';
+import { type IconName, Notice, showToast } from '../../../shared/components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useRuntime } from '../../../store/runtime.context';
 import { useGpsSignal } from '../../location/hooks/gps-signal.hook';
@@ -52,6 +52,7 @@ export function MonitoringNotices(): ReactNode {
 }
 
 function useIssueActions(): Record<MonitoringIssue, () => void> {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { alertMonitor } = useRuntime();
   const { requestAccess, getCurrentPosition } = useLocationAccess();
@@ -64,7 +65,11 @@ function useIssueActions(): Record<MonitoringIssue, () => void> {
     switchedOff: requestAccess,
     approximate: requestAccess,
     trackingFailed: alertMonitor.refreshStatus,
-    noSignal: getCurrentPosition,
+    noSignal: async () => {
+      if (!(await getCurrentPosition())) {
+        showToast(t('alert.stillNoSignal'), 'error');
+      }
+    },
     backgroundOff: () => {
       dispatch(updateSettings({ backgroundAlerts: true }));
       requestBackgroundPermission();

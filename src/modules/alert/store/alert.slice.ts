@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { isEquivalentToInitialState } from '../alert-state.util';
 import type { AlertStates, StopReason } from '../alert.types';
 
@@ -37,7 +37,11 @@ const alertSlice = createSlice({
       state,
       { payload }: PayloadAction<{ changes: AlertStates; now: number }>,
     ) {
-      const entries = Object.entries({ ...state.states, ...payload.changes });
+      // `current` avoids creating an Immer draft for each entry.
+      const entries = Object.entries({
+        ...current(state.states),
+        ...payload.changes,
+      });
       state.states = Object.fromEntries(
         entries.filter(
           ([, alertState]) =>

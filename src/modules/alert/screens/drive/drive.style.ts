@@ -59,5 +59,10 @@ export const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
-  footerControl: { flex: 1, minHeight: sizes.driveControl },
+  footerControl: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    minHeight: sizes.driveControl,
+  },
 }));
