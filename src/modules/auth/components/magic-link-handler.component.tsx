@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmSheet,
+  ListGroup,
   Notice,
+  RowLayout,
   Sheet,
 } from '../../../shared/components';
 import { useAppSelector } from '../../../store/hooks';
@@ -32,15 +34,21 @@ export function MagicLinkHandler(): ReactNode {
           isVisible
           icon="swap-horizontal-outline"
           title={t('auth.link.switch.title')}
-          message={t('auth.link.switch.message', {
-            linkEmail: prompt.email,
-            currentEmail: user?.email,
-          })}
           confirmLabel={t('auth.link.switch.confirm')}
           cancelLabel={t('auth.link.switch.cancel')}
           onConfirm={() => prompt.answer(true)}
           onClose={() => prompt.answer(false)}
         >
+          <ListGroup>
+            <RowLayout
+              label={t('auth.link.switch.linkAccount')}
+              description={prompt.email}
+            />
+            <RowLayout
+              label={t('auth.link.switch.currentAccount')}
+              description={user?.email}
+            />
+          </ListGroup>
           {unsyncedCount > 0 && (
             <Notice
               tone="warning"

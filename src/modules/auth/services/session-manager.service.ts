@@ -26,7 +26,7 @@ import {
 import type { SessionStorage } from './session-storage.service';
 
 export interface SessionManager {
-  /** Loads the stored session. Never rejects: a failed read sets `storageFailed`. */
+  /** Loads the stored session, unless one is active. Never rejects: a failed read sets `storageFailed`. */
   restore(): Promise<void>;
   /** Discards unreadable stored data, so that sync downloads it again. */
   resetStoredData(): Promise<void>;
@@ -68,6 +68,9 @@ export function createSessionManager({
   const enqueue = createSerialQueue();
 
   async function restore(): Promise<void> {
+    if (isSignedIn()) {
+      return;
+    }
     try {
       const user = await sessionStorage.readUser();
       // A keychain error is not a sign-out: each request reads the token again.
@@ -97,9 +100,7 @@ export function createSessionManager({
       await signOut({ keepsData: selectUnsyncedCount(store.getState()) > 0 });
     }
     await sessionStorage.save(session);
-    if (!isSignedIn()) {
-      await restore();
-    }
+    await restore();
     if (isSignedIn()) {
       store.dispatch(accountReceived(session.user));
     }

@@ -23,12 +23,12 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const viewModel = useSignInViewModel();
-  const logoSize =
-    useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 72 : 132;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const logoSize = isCompact ? 56 : 132;
   return (
     <ScrollScreen focusMargin={FOCUS_MARGIN}>
-      <View style={styles.content}>
-        <View style={styles.brand}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
+        <View style={[styles.brand, isCompact && styles.compactBrand]}>
           <View
             style={[styles.logoCircle, { width: logoSize, height: logoSize }]}
           >

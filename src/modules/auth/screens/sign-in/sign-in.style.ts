@@ -13,6 +13,8 @@ export const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.sm,
   },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  compactContent: { gap: spacing.sm, paddingHorizontal: 0 },
+  compactBrand: { gap: 0, marginBottom: spacing.xs },
   logoCircle: {
     alignItems: 'center',
     justifyContent: 'center',
