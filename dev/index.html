@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./preview/fonts.css" />
     <link rel="stylesheet" href="./preview/panel.css" />
     <script>
-      if (innerWidth < 720) location.replace('/phone.html');
+      if (innerWidth < 800) location.replace('/phone.html');
     </script>
   </head>
   <body>

@@ -15,6 +15,8 @@ import {
 } from './server';
 
 const STARTUP_TIMEOUT_MS = 60_000;
+/** 0.0.0.0 lets a phone on the same network connect. */
+const API_HOST = process.env.API_HOST ?? '127.0.0.1';
 
 async function resolvePort(
   variable: string,
@@ -46,8 +48,7 @@ async function startDevelopment(): Promise<void> {
     [
       {
         name: 'api',
-        // All interfaces, so that a phone on the same network can connect.
-        command: `poetry run gatecue serve --host 0.0.0.0 --port ${apiPort} --reload`,
+        command: `poetry run gatecue serve --host ${API_HOST} --port ${apiPort} --reload`,
         cwd: SERVER_DIRECTORY,
         env: environment,
       },
@@ -92,7 +93,6 @@ async function startDevelopment(): Promise<void> {
     await waitOn({
       resources: [`${apiUrl}/health`],
       timeout: STARTUP_TIMEOUT_MS,
-      proxy: false,
     });
     await loadDemoData(apiUrl, environment);
   } catch (error) {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import axios, { type AxiosInstance } from 'axios';
-import type { components } from '../../src/core/api/schema.generated';
+import type {
+  Address,
+  AddressWrite,
+  AuthResponse,
+} from '../../src/core/api/api.types';
 import { DEMO_PASSWORD, type DemoAddress, type DemoDriver } from './drivers';
 import { locateAddress } from './town';
-
-type Schemas = components['schemas'];
 
 export interface DriverSession {
   email: string;
@@ -16,7 +18,7 @@ export async function signUpDriver(
   { email, displayName }: Omit<DemoDriver, 'addresses'>,
 ): Promise<DriverSession> {
   const client = axios.create({ baseURL: apiUrl, proxy: false });
-  const { data } = await client.post<Schemas['AuthResponse']>('/auth/signup', {
+  const { data } = await client.post<AuthResponse>('/auth/signup', {
     email,
     displayName,
     password: DEMO_PASSWORD,
@@ -28,17 +30,10 @@ export async function signUpDriver(
 export async function createAddress(
   { client }: DriverSession,
   address: Omit<DemoAddress, 'confirmationCount'>,
-): Promise<Schemas['Address']> {
+): Promise<Address> {
   const now = new Date().toISOString();
-  const body: Schemas['AddressWrite'] = {
+  const body: AddressWrite = {
     ...locateAddress(address.street),
-    unitInfo: '',
-    gateCode: '',
-    extraCodes: [],
-    instructions: '',
-    privateNotes: '',
-    alertEnabled: true,
-    alertDistanceFt: null,
     createdAt: now,
     updatedAt: now,
     ...address,

@@ -15,7 +15,7 @@ async function importTown(environment: NodeJS.ProcessEnv): Promise<void> {
   await rm(directory, { recursive: true });
 }
 
-export async function createConfirmedAddresses(
+async function createConfirmedAddresses(
   owner: DriverSession,
   addresses: DemoAddress[],
   confirmers: DriverSession[],

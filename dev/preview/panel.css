@@ -33,7 +33,7 @@ aside {
   display: flex;
   flex-direction: column;
   gap: 10px;
-  width: 320px;
+  width: 350px;
   height: min(860px, 100vh - 20px);
   overflow-y: auto;
 }
@@ -73,7 +73,7 @@ button,
 select,
 input[type='text'] {
   box-sizing: border-box;
-  width: 170px;
+  width: 180px;
   padding: 5px 8px;
   border: 1px solid var(--border);
   border-radius: 8px;

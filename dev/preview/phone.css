@@ -19,6 +19,27 @@ textarea {
   outline: none;
 }
 
+/* Draws react-native-web's switch as a phone does: a white thumb inside the track. */
+div:has(> [role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 14px !important;
+  }
+  > div:nth-child(2) {
+    width: 24px !important;
+    height: 24px !important;
+    margin-block: 2px;
+    background: #fff !important;
+    translate: 2px;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    translate: -6px;
+  }
+}
+
 /* A desktop browser resolves env(safe-area-inset-*) to 0. Use an iPhone's insets. */
 [style*='safe-area-inset-top'] {
   padding-top: 20px !important;

@@ -30,7 +30,7 @@ const PALETTES = {
 };
 
 const MIN_STREET_SCALE = 0.01;
-const MIN_LABEL_SCALE = 0.1;
+const MIN_LABEL_SCALE = 0.08;
 
 interface TownDrawingProps {
   /** Projected feet. */

@@ -21,6 +21,10 @@
     translate: -50% -100%;
   }
 
+  [aria-current='true'] {
+    z-index: 1;
+  }
+
   .cluster {
     width: 38px;
     height: 38px;

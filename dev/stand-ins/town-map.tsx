@@ -170,10 +170,8 @@ export function TownMap(props: MapViewProps): ReactElement {
             value={marker.id}
             aria-label={marker.accessibilityLabel}
             className={marker.kind === 'cluster' ? 'cluster' : 'pin'}
-            style={{
-              ...toPixels((marker.isDraggable && draggedPosition) || marker),
-              zIndex: marker.isSelected ? 1 : 0,
-            }}
+            aria-current={marker.isSelected}
+            style={toPixels((marker.isDraggable && draggedPosition) || marker)}
           >
             {marker.kind === 'cluster' ? (
               marker.count

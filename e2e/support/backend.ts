@@ -1,0 +1,75 @@
+import getPort from 'get-port';
+import { createServerEnvironment, SERVER_DIRECTORY } from '../../dev/server';
+import { ServiceProcess } from './service-process';
+import { TcpProxy } from './tcp-proxy';
+
+export interface Backend {
+  apiUrl: string;
+  inboxUrl: string;
+  environment: NodeJS.ProcessEnv;
+  api: ServiceProcess;
+  mail: ServiceProcess;
+  /** The API reaches PostgreSQL through this proxy. */
+  database: TcpProxy;
+  stop(): Promise<void>;
+}
+
+/** Starts the API and an SMTP catcher on free ports. Without `redisUrl`, jobs run inside the API. */
+export async function startBackend(redisUrl = ''): Promise<Backend> {
+  const apiPort = await getPort();
+  const smtpPort = await getPort();
+  const inboxPort = await getPort();
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+
+  const databaseUrl = new URL(process.env.E2E_DATABASE_URL!);
+  const database = new TcpProxy(await getPort(), {
+    host: databaseUrl.hostname || 'localhost',
+    port: Number(databaseUrl.port || 5432),
+  });
+  databaseUrl.host = `127.0.0.1:${database.port}`;
+
+  const environment = {
+    ...createServerEnvironment(apiPort, smtpPort),
+    DATABASE_URL: databaseUrl.href,
+    PUBLIC_URL: apiUrl,
+    REDIS_URL: redisUrl,
+  };
+  const api = new ServiceProcess(
+    [
+      'poetry',
+      `--project=${SERVER_DIRECTORY}`,
+      'run',
+      'gatecue',
+      'serve',
+      '--host=127.0.0.1',
+      `--port=${apiPort}`,
+    ],
+    `${apiUrl}/health`,
+    // Outside its own directory, the server reads no .env file.
+    { cwd: __dirname, env: environment },
+  );
+  const mail = new ServiceProcess(
+    [
+      process.execPath,
+      require.resolve('maildev/bin/maildev'),
+      '--ip=127.0.0.1',
+      `--smtp=${smtpPort}`,
+      `--web=${inboxPort}`,
+    ],
+    `tcp:127.0.0.1:${smtpPort}`,
+  );
+  await Promise.all([database.start(), api.start(), mail.start()]);
+
+  return {
+    apiUrl,
+    inboxUrl: `http://127.0.0.1:${inboxPort}`,
+    environment,
+    api,
+    mail,
+    database,
+    async stop() {
+      await Promise.all([api.kill(), mail.kill()]);
+      database.stop();
+    },
+  };
+}
