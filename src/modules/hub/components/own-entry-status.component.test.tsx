@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { EntryRow } from '../../../../test/api/api-state';
-import { pressButton, renderApp } from '../../../../test/render-app';
+import { fillField, pressButton, renderApp } from '../../../../test/render-app';
 import { createTestRuntime } from '../../../../test/test-runtime';
 
 async function openSharedAddress(changes: Partial<EntryRow>) {
@@ -8,9 +8,11 @@ async function openSharedAddress(changes: Partial<EntryRow>) {
   const { sharedEntryId } = phone.api.putAddress(phone.userId, {
     shared: true,
   });
-  Object.assign(phone.api.state.entryRows.get(sharedEntryId!)!, changes);
+  const row = phone.api.state.entryRows.get(sharedEntryId!)!;
+  Object.assign(row, changes);
   await renderApp(phone);
   await pressButton(/Maple Court/);
+  return row;
 }
 
 it('shows the owner how many drivers confirmed the code', async () => {
@@ -31,5 +33,21 @@ it('shows the owner that the entry is hidden', async () => {
 
   expect(
     await screen.findByText(/Hidden from the Access Hub/),
+  ).toBeOnTheScreen();
+});
+
+it('reads the confirmations again after an edit has synced', async () => {
+  const row = await openSharedAddress({
+    confirmerIds: new Set(['a']),
+    lastConfirmedAt: new Date().toISOString(),
+  });
+  await screen.findByText('1 driver confirmed this code today.');
+  Object.assign(row, { confirmerIds: new Set(), lastConfirmedAt: null });
+  await pressButton('Edit');
+  await fillField('Gate code', '9999');
+  await pressButton('Save address');
+
+  expect(
+    await screen.findByText(/No driver has confirmed it yet/),
   ).toBeOnTheScreen();
 });

@@ -1,13 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components';
+import { useAppSelector } from '../../../store/hooks';
+import { selectAddresses } from '../../address/store/address.selector';
 import { useEntry } from '../hooks/entry-queries.hook';
 import { formatConfirmationAge } from '../utils/confirmation-date.util';
 
 /** Renders nothing until the entry is loaded: the address around it must stay usable offline. */
 export function OwnEntryStatus({ entryId }: { entryId: string }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { data: entry } = useEntry(entryId);
+  const { data: entry, refetch } = useEntry(entryId);
+  const sourceAddress = useAppSelector(selectAddresses).find(
+    address => address.sharedEntryId === entryId,
+  );
+  const syncedVersion =
+    sourceAddress?.syncState === 'synced' ? sourceAddress.updatedAt : null;
+  // The server clears the confirmations when an edit changes a code.
+  useEffect(() => {
+    if (syncedVersion !== null) {
+      refetch({ cancelRefetch: false });
+    }
+  }, [syncedVersion, refetch]);
+
   if (!entry) {
     return null;
   }

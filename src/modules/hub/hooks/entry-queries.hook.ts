@@ -7,7 +7,14 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { SharedEntry } from '../../../core/api/api.types';
+import {
+  type Coordinates,
+  FEET_PER_MILE,
+  getDistanceFt,
+} from '../../../shared/geo';
+import { useAppSelector } from '../../../store/hooks';
 import { useRuntime } from '../../../store/runtime.context';
 import { useLocationAccess } from '../../location/hooks/location-access.hook';
 import { selectPosition } from '../../location/store/location.selector';
@@ -21,13 +28,14 @@ import {
   searchEntries,
 } from '../repositories/entry.repository';
 
-export const NEARBY_RADIUS_MI = 2;
+const NEARBY_RADIUS_MI = 2;
+const NEARBY_REFRESH_DISTANCE_FT = FEET_PER_MILE / 4;
 
 const ENTRIES_KEY = ['entries'];
 const LISTS_KEY = [...ENTRIES_KEY, 'list'];
 
-// The position is read per request and is not part of a query key, so a GPS
-// fix neither sends a request nor reorders rows.
+// The position is read per request and is not part of a query key, so an
+// ordinary GPS fix neither sends a request nor reorders rows.
 
 export function useEntrySearch(
   query: string,
@@ -48,10 +56,12 @@ export function useNearbyEntries(
 ): UseQueryResult<SharedEntry[] | null> {
   const { apiClient } = useRuntime();
   const { getCurrentPosition } = useLocationAccess();
-  return useQuery({
+  const [origin, setOrigin] = useState<Coordinates | null>(null);
+  const query = useQuery({
     queryKey: [...LISTS_KEY, 'nearby'],
     queryFn: async ({ signal }) => {
       const position = await getCurrentPosition();
+      setOrigin(position);
       return (
         position &&
         fetchNearbyEntries(
@@ -63,6 +73,23 @@ export function useNearbyEntries(
     },
     enabled: isEnabled,
   });
+
+  const hasLeftOrigin = useAppSelector(state => {
+    const position = selectPosition(state);
+    return (
+      position !== null &&
+      (origin === null ||
+        getDistanceFt(origin, position) > NEARBY_REFRESH_DISTANCE_FT)
+    );
+  });
+  const { refetch } = query;
+  useEffect(() => {
+    if (isEnabled && hasLeftOrigin) {
+      refetch({ cancelRefetch: false });
+    }
+  }, [isEnabled, hasLeftOrigin, refetch]);
+
+  return query;
 }
 
 export function useEntriesInArea(

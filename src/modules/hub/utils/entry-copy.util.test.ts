@@ -1,5 +1,4 @@
 import { buildEntry } from '../../../../test/sharing';
-import type { SavedAddress } from '../../address/store/address.types';
 import { copyEntryToFields, findSavedCopy } from './entry-copy.util';
 
 describe('copyEntryToFields', () => {
@@ -35,7 +34,7 @@ describe('copyEntryToFields', () => {
 
 describe('findSavedCopy', () => {
   const entry = buildEntry();
-  const copy = copyEntryToFields(entry) as SavedAddress;
+  const copy = copyEntryToFields(entry);
 
   it('finds a copy that the driver renamed', () => {
     const renamedCopy = { ...copy, label: 'North gate' };

@@ -1,9 +1,6 @@
 import type { SharedEntry } from '../../../core/api/api.types';
 import { ADDRESS_LIMITS } from '../../address/address.constant';
-import type {
-  AddressFields,
-  SavedAddress,
-} from '../../address/store/address.types';
+import type { AddressFields } from '../../address/store/address.types';
 import { getEntryTitle } from './entry-title.util';
 
 export function copyEntryToFields(entry: SharedEntry): AddressFields {
@@ -23,10 +20,9 @@ export function copyEntryToFields(entry: SharedEntry): AddressFields {
 }
 
 /** An entry whose code differs from the saved one is not a copy: it may be the newer code. */
-export function findSavedCopy(
-  entry: SharedEntry,
-  addresses: SavedAddress[],
-): SavedAddress | undefined {
+export function findSavedCopy<
+  Address extends Pick<AddressFields, 'lat' | 'lng' | 'unitInfo' | 'gateCode'>,
+>(entry: SharedEntry, addresses: Address[]): Address | undefined {
   return addresses.find(
     address =>
       address.lat === entry.lat &&

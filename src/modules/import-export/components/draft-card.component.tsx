@@ -12,40 +12,39 @@ interface DraftCardProps {
   onDismiss: (draftIds: string[]) => void;
 }
 
-export const DraftCard = memo(function DraftCard({
-  draft,
-  onDismiss,
-}: DraftCardProps): ReactNode {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { t } = useTranslation();
+export const DraftCard = memo(
+  ({ draft, onDismiss }: DraftCardProps): ReactNode => {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const { t } = useTranslation();
 
-  function openEditor(): void {
-    navigation.navigate('AddressEditor', {
-      mode: 'importDraft',
-      draftId: draft.id,
-      fields: draft.fields,
-    });
-  }
+    function openEditor(): void {
+      navigation.navigate('AddressEditor', {
+        mode: 'importDraft',
+        draftId: draft.id,
+        fields: draft.fields,
+      });
+    }
 
-  return (
-    <Card style={styles.card}>
-      <RowSummary fields={draft.fields} />
-      <View style={styles.actions}>
-        <TextButton
-          label={t('importExport.drafts.dismiss')}
-          color="textMuted"
-          onPress={() => onDismiss([draft.id])}
-        />
-        <TextButton
-          label={t('importExport.drafts.addPin')}
-          icon="location-outline"
-          onPress={openEditor}
-        />
-      </View>
-    </Card>
-  );
-});
+    return (
+      <Card style={styles.card}>
+        <RowSummary fields={draft.fields} />
+        <View style={styles.actions}>
+          <TextButton
+            label={t('importExport.drafts.dismiss')}
+            color="textMuted"
+            onPress={() => onDismiss([draft.id])}
+          />
+          <TextButton
+            label={t('importExport.drafts.addPin')}
+            icon="location-outline"
+            onPress={openEditor}
+          />
+        </View>
+      </Card>
+    );
+  },
+);
 
 const useStyles = createStyleHook(colors => ({
   card: { gap: spacing.md, paddingBottom: 0 },

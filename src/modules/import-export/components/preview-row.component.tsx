@@ -7,11 +7,7 @@ import { AppText, Card, Icon } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { RowSummary } from './row-summary.component';
 
-export const PreviewRow = memo(function PreviewRow({
-  row,
-}: {
-  row: ImportRow;
-}): ReactNode {
+export const PreviewRow = memo(({ row }: { row: ImportRow }): ReactNode => {
   const { t } = useTranslation();
   const { rowNumber, sheetName, errorCode } = row;
   const position =

@@ -82,12 +82,22 @@ it('adds no second draft for a repeated row', async () => {
   expect((await importRows([buildUnpinnedRow()])).draftIds).toEqual([]);
 });
 
-it('adds a second draft for a different gate code', async () => {
-  await importRows([buildUnpinnedRow({ gateCode: '1111' })]);
-  await importRows([buildUnpinnedRow({ gateCode: '2222' })]);
+it.each([
+  ['gate code', { gateCode: '1111' }, { gateCode: '2222' }],
+  ['extra code', {}, { extraCodes: [{ label: 'Lobby', code: '1' }] }],
+  [
+    'label and no street',
+    { street: '', label: 'Mill' },
+    { street: '', label: 'Farm' },
+  ],
+])(
+  'keeps both of two rows with a different %s',
+  async (_name, first, second) => {
+    await importRows([buildUnpinnedRow(first), buildUnpinnedRow(second)]);
 
-  expect(getDrafts()).toHaveLength(2);
-});
+    expect(getDrafts()).toHaveLength(2);
+  },
+);
 
 it('adds no draft for a row that was pinned under a corrected street', async () => {
   await importRows([buildUnpinnedRow()]);

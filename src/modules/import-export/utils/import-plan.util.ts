@@ -75,12 +75,13 @@ function addUnpinnedRow(
   }
 }
 
-/** Rows with the same street, unit and gate code have the same id, in any import. */
-function getDraftId({ street, unitInfo, gateCode }: ImportRow): string {
+/** Rows with the same street, unit and codes have the same id, in any import. */
+function getDraftId(row: ImportRow): string {
   const identity = JSON.stringify([
-    street.toLowerCase(),
-    unitInfo.toLowerCase(),
-    gateCode,
+    (row.street || row.label).toLowerCase(),
+    row.unitInfo.toLowerCase(),
+    row.gateCode,
+    row.extraCodes.map(extraCode => extraCode.code),
   ]);
   return createNameBasedUuid(identity, DRAFT_ID_NAMESPACE);
 }

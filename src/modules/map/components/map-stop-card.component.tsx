@@ -15,53 +15,48 @@ interface MapStopCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const MapStopCard = memo(function MapStopCard({
-  stop,
-  subtitle,
-  style,
-}: MapStopCardProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const distanceText = useDistanceText(stop);
-  const { unitInfo, gateCode } =
-    stop.kind === 'own' ? stop.address : stop.entry;
-  // A shared stop has its street as the title.
-  const street = stop.kind === 'own' ? stop.address.street : '';
+export const MapStopCard = memo(
+  ({ stop, subtitle, style }: MapStopCardProps): ReactNode => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const distanceText = useDistanceText(stop);
+    const { street, unitInfo, gateCode } = stop;
 
-  function openDetail(): void {
-    if (stop.kind === 'own') {
-      navigation.navigate('AddressDetail', { addressId: stop.address.id });
-    } else {
-      navigation.navigate('SharedDetail', { entryId: stop.entry.id });
+    function openDetail(): void {
+      if (stop.kind === 'own') {
+        navigation.navigate('AddressDetail', { addressId: stop.id });
+      } else {
+        navigation.navigate('SharedDetail', { entryId: stop.id });
+      }
     }
-  }
 
-  return (
-    <StopCard
-      title={stop.title}
-      subtitleParts={[
-        subtitle === 'street' ? street : formatCoordinates(stop),
-        unitInfo,
-      ]}
-      code={gateCode}
-      distanceText={distanceText}
-      onPress={openDetail}
-      style={style}
-    >
-      <View style={styles.trailing}>
-        {stop.kind === 'shared' && (
-          <Badge icon="people-outline" label={t('map.fromHub')} />
-        )}
-        <View style={styles.details}>
-          <AppText variant="action" color="link">
-            {t('map.details')}
-          </AppText>
-          <Icon name="chevron-forward" size={16} color="link" />
+    return (
+      <StopCard
+        title={stop.title}
+        subtitleParts={[
+          subtitle === 'street' ? street : formatCoordinates(stop),
+          unitInfo,
+        ]}
+        code={gateCode}
+        distanceText={distanceText}
+        onPress={openDetail}
+        style={style}
+      >
+        <View style={styles.trailing}>
+          {stop.kind === 'shared' && (
+            <Badge icon="people-outline" label={t('map.fromHub')} />
+          )}
+          <View style={styles.details}>
+            <AppText variant="action" color="link">
+              {t('map.details')}
+            </AppText>
+            <Icon name="chevron-forward" size={16} color="link" />
+          </View>
         </View>
-      </View>
-    </StopCard>
-  );
-});
+      </StopCard>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   trailing: {

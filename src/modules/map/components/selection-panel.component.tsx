@@ -59,6 +59,7 @@ const useStyles = createStyleHook(colors => ({
   card: { boxShadow: shadows.floating },
   panel: {
     maxHeight: '55%',
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,

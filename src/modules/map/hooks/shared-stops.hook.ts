@@ -3,8 +3,6 @@ import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { MapRegion } from '../../../core/services';
 import { FEET_PER_MILE } from '../../../shared/geo';
-import { useAppSelector } from '../../../store/hooks';
-import { selectAddresses } from '../../address/store/address.selector';
 import { useEntriesInArea } from '../../hub/hooks/entry-queries.hook';
 import {
   MAX_ENTRY_COUNT,
@@ -29,10 +27,10 @@ export interface SharedStops {
 
 export function useSharedStops(
   region: MapRegion,
+  ownStops: MapStop[],
   isEnabled: boolean,
 ): SharedStops {
   const isFocused = useIsFocused();
-  const addresses = useAppSelector(selectAddresses);
   const [debouncedRegion] = useDebounce(region, REGION_DEBOUNCE_MS);
   const area = getSearchArea(debouncedRegion);
   const {
@@ -42,8 +40,8 @@ export function useSharedStops(
     refetch,
   } = useEntriesInArea(area, isEnabled && isFocused);
   const stops = useMemo(
-    () => (isEnabled && entries ? createSharedStops(entries, addresses) : []),
-    [isEnabled, entries, addresses],
+    () => (isEnabled && entries ? createSharedStops(entries, ownStops) : []),
+    [isEnabled, entries, ownStops],
   );
   return {
     stops,

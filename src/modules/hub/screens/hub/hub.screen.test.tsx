@@ -65,13 +65,22 @@ describe('Nearby', () => {
     ).toHaveTextContent(/820 ft.*#7305.*Worked today · 2/);
   });
 
-  it('sends no request on a GPS fix', async () => {
+  it('sends no request while the driver moves a few hundred feet', async () => {
     shareAsOtherDriver(phone);
     await renderTab(phone, 'Access Hub');
     await screen.findByText('52 Birch St');
     await act(() => driveThrough(phone, [100, 200, 300]));
 
     expect(getRequests(phone, '/entries/nearby')).toHaveLength(1);
+  });
+
+  it('loads the entries of the new surroundings after a drive', async () => {
+    shareAsOtherDriver(phone, getOffsetPosition(3 * FEET_PER_MILE));
+    await renderTab(phone, 'Access Hub');
+    await screen.findByText('Nothing shared nearby');
+    await act(() => driveThrough(phone, [2 * FEET_PER_MILE]));
+
+    expect(await screen.findByText('52 Birch St')).toBeOnTheScreen();
   });
 
   it('loads the entries after the driver enables location', async () => {

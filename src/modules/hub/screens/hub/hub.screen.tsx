@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   AppBar,
   AppText,
@@ -46,22 +47,26 @@ export function HubScreen(): ReactNode {
             onChangeText={viewModel.setSearchText}
           />
         )}
+        {hasResults && content.refreshError && (
+          <RequestErrorNotice
+            error={content.refreshError}
+            onRetry={viewModel.refresh}
+          />
+        )}
       </View>
-      <FlatList
-        // Each segment starts at the top of its own list.
-        key={segment}
-        data={hasResults ? content.entries : []}
-        keyExtractor={entry => entry.id}
-        renderItem={({ item }) => <EntryCard entry={item} />}
-        ListHeaderComponent={
-          hasResults ? (
-            <View style={styles.listHeader}>
-              {content.refreshError && (
-                <RequestErrorNotice
-                  error={content.refreshError}
-                  onRetry={viewModel.refresh}
-                />
-              )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.results}
+      >
+        <FlatList
+          // Each segment starts at the top of its own list.
+          key={segment}
+          data={hasResults ? content.entries : []}
+          keyExtractor={entry => entry.id}
+          renderItem={({ item }) => <EntryCard entry={item} />}
+          ListHeaderComponent={
+            hasResults ? (
               <AppText
                 role="heading"
                 aria-live="polite"
@@ -75,26 +80,29 @@ export function HubScreen(): ReactNode {
                   t,
                 )}
               </AppText>
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <HubState viewModel={viewModel} radiusText={radiusText} />
-        }
-        refreshControl={
-          <RefreshControl
-            refreshing={viewModel.isRefreshing}
-            onRefresh={viewModel.refresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.list}
-      />
+            ) : null
+          }
+          ListEmptyComponent={
+            <HubState viewModel={viewModel} radiusText={radiusText} />
+          }
+          refreshControl={
+            <RefreshControl
+              refreshing={viewModel.isRefreshing}
+              onRefresh={viewModel.refresh}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.surface}
+            />
+          }
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={
+            hasResults || content.status === 'loading'
+              ? styles.list
+              : styles.state
+          }
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

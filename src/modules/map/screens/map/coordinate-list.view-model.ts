@@ -36,7 +36,7 @@ export function useCoordinateListViewModel({
     () => getHomeRegion(origin, ownStops),
     [origin, ownStops],
   );
-  const shared = useSharedStops(region, isSharedVisible);
+  const shared = useSharedStops(region, ownStops, isSharedVisible);
   const stops = useMemo(
     () =>
       [...ownStops, ...shared.stops]

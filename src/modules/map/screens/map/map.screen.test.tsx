@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Supercluster from 'supercluster';
+import { buildAddressFields } from '../../../../../test/builders';
 import { driveThrough, getOffsetPosition } from '../../../../../test/driving';
 import { FakeMapView } from '../../../../../test/fakes/map-view.fake';
 import { pressButton } from '../../../../../test/render-app';
@@ -8,6 +9,7 @@ import {
   createTestRuntime,
   type TestRuntime,
 } from '../../../../../test/test-runtime';
+import { saveAddress } from '../../../address/store/address.thunk';
 import { createRegionAround } from '../../utils/region.util';
 
 let phone: TestRuntime;
@@ -141,6 +143,17 @@ it('moves the position on a GPS fix without reclustering', async () => {
 
   expect(getMapProps().userPosition).toEqual(getOffsetPosition(200));
   expect(getClusters).not.toHaveBeenCalled();
+});
+
+it('does not rebuild the index when an edit changes nothing on the map', async () => {
+  const { id } = phone.api.putAddress(phone.userId, {});
+  await renderTab(phone, 'Map');
+  const load = jest.spyOn(Supercluster.prototype, 'load');
+  const fields = buildAddressFields({ privateNotes: 'Dog in the yard' });
+  await act(() => phone.store.dispatch(saveAddress({ id, fields })));
+  await act(() => phone.runtime.syncEngine.synchronize());
+
+  expect(load).not.toHaveBeenCalled();
 });
 
 it('lists coordinates while offline', async () => {

@@ -22,6 +22,7 @@ export const useStyles = createStyleHook(colors => ({
   layerControls: { flex: 1, gap: spacing.md, pointerEvents: 'box-none' },
   viewControls: { gap: spacing.md, pointerEvents: 'box-none' },
   floating: { boxShadow: shadows.floating },
+  floatingNotice: { borderRadius: radius.card, boxShadow: shadows.floating },
   roundButton: {
     borderWidth: 1,
     borderColor: colors.border,

@@ -84,18 +84,22 @@ export function StopMap({
           </View>
         </View>
         {shared.error && (
-          <RequestErrorNotice error={shared.error} onRetry={shared.retry} />
+          <View style={styles.floatingNotice}>
+            <RequestErrorNotice error={shared.error} onRetry={shared.retry} />
+          </View>
         )}
         {!hasOwnStops && selectedStops.length === 0 && (
-          <Notice
-            icon="location-outline"
-            message={t('map.empty.message')}
-            action={{
-              label: t('map.empty.action'),
-              onPress: () =>
-                navigation.navigate('AddressEditor', { mode: 'create' }),
-            }}
-          />
+          <View style={styles.floatingNotice}>
+            <Notice
+              icon="location-outline"
+              message={t('map.empty.message')}
+              action={{
+                label: t('map.empty.action'),
+                onPress: () =>
+                  navigation.navigate('AddressEditor', { mode: 'create' }),
+              }}
+            />
+          </View>
         )}
         <SelectionPanel
           stops={selectedStops}

@@ -17,10 +17,8 @@ import type {
 import { showToast } from '../../../../shared/components';
 import { useAppSelector } from '../../../../store/hooks';
 import { useRuntime } from '../../../../store/runtime.context';
-import { getAlertDistanceFt } from '../../../alert/stop-index.util';
 import { useLocationAccess } from '../../../location/hooks/location-access.hook';
 import { selectPosition } from '../../../location/store/location.selector';
-import { selectSettings } from '../../../settings/store/settings.selector';
 import {
   type SharedStops,
   useSharedStops,
@@ -63,9 +61,6 @@ export function useStopMapViewModel({
   const { width: widthPx } = useWindowDimensions();
   const { hasAccess, getCurrentPosition } = useLocationAccess();
   const hasPosition = useAppSelector(state => selectPosition(state) !== null);
-  const defaultAlertFt = useAppSelector(
-    state => selectSettings(state).defaultAlertFt,
-  );
 
   const mapRef = useRef<MapViewHandle>(null);
   const [initialRegion] = useState(readHomeRegion);
@@ -74,7 +69,7 @@ export function useStopMapViewModel({
     new Set(),
   );
 
-  const shared = useSharedStops(region, isSharedVisible);
+  const shared = useSharedStops(region, ownStops, isSharedVisible);
   const stopIndex = useMemo(() => createStopIndex(ownStops), [ownStops]);
   const pins = useMemo(
     () => getVisiblePins(stopIndex, shared.stops, { region, widthPx }),
@@ -92,13 +87,13 @@ export function useStopMapViewModel({
   );
 
   // The first fix and the first synced addresses can arrive after the map opens.
-  const homeSource = hasPosition ? 'position' : ownStops.length > 0 && 'stops';
+  const isHomeAtStops = !hasPosition && ownStops.length > 0;
   const moveToHomeRegion = useEffectEvent(() =>
     mapRef.current?.moveToRegion(readHomeRegion()),
   );
   useEffect(() => {
     moveToHomeRegion();
-  }, [homeSource]);
+  }, [hasPosition, isHomeAtStops]);
 
   function readHomeRegion(): MapRegion {
     return getHomeRegion(selectPosition(store.getState()), ownStops);
@@ -126,17 +121,13 @@ export function useStopMapViewModel({
     }
   }
 
-  const hasAlert = soleStop?.kind === 'own' && soleStop.address.alertEnabled;
   return {
     mapRef,
     initialRegion,
     setRegion,
     markers,
-    alertCircle: hasAlert
-      ? {
-          center: soleStop,
-          radiusFt: getAlertDistanceFt(soleStop.address, defaultAlertFt),
-        }
+    alertCircle: soleStop?.alertRadiusFt
+      ? { center: soleStop, radiusFt: soleStop.alertRadiusFt }
       : null,
     shared,
     selectedStops,
