@@ -1,4 +1,10 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import {
+  act,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {
   createMonitoringRuntime,
   driveThrough,
@@ -24,10 +30,11 @@ async function renderMonitoring() {
 
 /** Jest runs no closing animation, so the previous sheet can still be mounted. */
 async function answerSheet(title: string, buttonName = 'Continue') {
-  const sheet = (await screen.findAllByLabelText(title)).at(-1)!;
-  await userEvent.press(
-    within(sheet).getByRole('button', { name: buttonName }),
-  );
+  const button = await waitFor(() => {
+    const sheet = screen.getAllByLabelText(title).at(-1)!;
+    return within(sheet).getByRole('button', { name: buttonName });
+  });
+  await userEvent.press(button);
 }
 
 function advanceSeconds(seconds: number) {
