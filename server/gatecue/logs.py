@@ -29,6 +29,7 @@ class RedactingFormatter(logging.Formatter):
             record.args = (client, method, str(target).partition("?")[0], *remaining)
         if record.name == "celery.app.trace" and isinstance(record.args, dict):
             record.args = {**record.args, "exc": "(message omitted)"}
+        record.exc_text = None  # Another formatter may have cached the full traceback.
         return super().format(record)
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802

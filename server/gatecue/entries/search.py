@@ -96,7 +96,8 @@ def sort_matches(
         select(Entry.id, order.key.label("sort_key"))
         .where(~Entry.is_hidden, build_condition(Entry.search_text, clauses))
         .limit(max_match_count)
-        .subquery()
+        .cte()
+        .prefix_with("MATERIALIZED")  # Keeps the planner from scanning in `order` instead.
     )
     rows = session.execute(
         select(matches.c.id, func.count().over().label("match_count"))

@@ -113,3 +113,11 @@ class Driver:
 
 def sign_up_driver(client, **changes):
     return Driver(client, post_signup(client, **changes))
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def get_values(records, field_name):
+    return [record[field_name] for record in records]

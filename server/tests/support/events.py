@@ -1,0 +1,22 @@
+import json
+from contextlib import contextmanager
+
+from websockets.sync.client import connect
+
+from tests.support.processes import TIMEOUT_SECONDS
+
+
+def open_socket(server):
+    return connect(f"{server.url.replace('http', 'ws')}/events", proxy=None)
+
+
+def receive_event(socket):
+    return json.loads(socket.recv(TIMEOUT_SECONDS))
+
+
+@contextmanager
+def subscribe_to_events(server, driver):
+    with open_socket(server) as socket:
+        socket.send(json.dumps({"token": driver.token}))
+        assert receive_event(socket) == {"type": "ready"}
+        yield socket
