@@ -18,9 +18,9 @@ export type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
 const activeRuntimes: Runtime[] = [];
 
 // `afterEach` is undefined when a benchmark imports this module.
-globalThis.afterEach?.(() => {
-  activeRuntimes.splice(0).forEach(runtime => runtime.stop());
-});
+if (typeof afterEach === 'function') {
+  afterEach(() => activeRuntimes.splice(0).forEach(runtime => runtime.stop()));
+}
 
 /** The real runtime on fakes and the in-memory API, after its first sync run. */
 export async function createTestRuntime({

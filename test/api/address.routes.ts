@@ -4,6 +4,7 @@ import type {
   AddressChanges,
   AddressWrite,
 } from '../../src/core/api/api.types';
+import type { AddressFields } from '../../src/modules/address/store/address.types';
 import { getDistanceFt } from '../../src/shared/geo';
 import {
   ApiFailure,
@@ -19,7 +20,7 @@ const REVERSE_GEOCODE_RADIUS_FT = 300;
 export function storeAddress(
   state: ApiState,
   { id, ownerId }: { id: string; ownerId: string },
-  write: AddressWrite,
+  write: AddressWrite & AddressFields,
 ): Address {
   const previous = state.addressRows.get(id)?.address;
   const shared = write.shared ?? previous?.shared ?? false;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
+const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 /** Catches typing mistakes only. The server decides what is a valid address. */

@@ -145,6 +145,18 @@ it('does not overwrite a newer pending edit with a pull', async () => {
   });
 });
 
+it('does not remove a newer pending edit with a pulled deletion', async () => {
+  const { first, second, id } = await createPhonePair();
+  await deleteAndSync(second, id);
+  advanceClock();
+  first.connection.intercept = (request, forward) =>
+    request.method === 'PUT' ? { status: 503 } : forward();
+
+  await saveAndSync(first, { id, gateCode: '2222' });
+
+  expect(getAddress(first, id)?.gateCode).toBe('2222');
+});
+
 it('reports no conflict when a write is repeated after a lost response', async () => {
   const phone = await createTestRuntime();
   const { intercept } = phone.connection;

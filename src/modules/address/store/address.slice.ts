@@ -10,7 +10,7 @@ export interface RecordChanges {
   removedIds: string[];
 }
 
-export const addressAdapter = createEntityAdapter<AddressRecord>();
+const addressAdapter = createEntityAdapter<AddressRecord>();
 
 const addressSlice = createSlice({
   name: 'addresses',
