@@ -14,8 +14,8 @@ const VISIBILITY_MS: Record<ToastType, number> = {
   error: 6000,
 };
 
-/** Keeps the toast above a footer or the tab bar. */
-const BOTTOM_OFFSET = 92;
+/** Keeps the toast above a footer of two buttons. */
+const BOTTOM_OFFSET = 152;
 
 export function showToast(message: string, type: ToastType = 'success'): void {
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });

@@ -71,6 +71,29 @@ export function SwitchRow({
   );
 }
 
+interface RadioRowProps extends RowTextProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({
+  isSelected,
+  onPress,
+  ...textProps
+}: RadioRowProps): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress()}>
+      <RowLayout {...textProps}>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'primary' : 'switchTrack'}
+        />
+      </RowLayout>
+    </Touchable>
+  );
+}
+
 /** A row that is not pressable. `children` follow the text. */
 export function RowLayout({
   icon,

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from '../base/icon.component';
-import { Touchable } from '../button/touchable.component';
+import type { IconName } from '../base/icon.component';
 import { ListGroup } from '../list/list-group.component';
-import { RowLayout } from '../list/list-row.component';
+import { RadioRow } from '../list/list-row.component';
 import { Sheet, type SheetProps } from './sheet.component';
 
 export interface SheetOption<Value> {
@@ -29,28 +28,17 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       <ListGroup>
-        {options.map(({ value: optionValue, ...textProps }) => {
-          const isSelected = optionValue === value;
-          return (
-            <Touchable
-              key={textProps.label}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => {
-                onSelect(optionValue);
-                sheetProps.onClose();
-              }}
-            >
-              <RowLayout {...textProps}>
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={isSelected ? 'primary' : 'switchTrack'}
-                />
-              </RowLayout>
-            </Touchable>
-          );
-        })}
+        {options.map(({ value: optionValue, ...textProps }) => (
+          <RadioRow
+            key={textProps.label}
+            isSelected={optionValue === value}
+            onPress={() => {
+              onSelect(optionValue);
+              sheetProps.onClose();
+            }}
+            {...textProps}
+          />
+        ))}
       </ListGroup>
       {children}
     </Sheet>
