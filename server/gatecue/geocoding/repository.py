@@ -22,11 +22,13 @@ _COLUMNS = """
 """
 
 # The order only decides which streets survive the limit; the service ranks them.
+# The subquery hides the keys from the planner, which underestimates the cost of `&&` and would
+# scan the whole table for a common word.
 _SELECT_STREETS = text(f"""
     SELECT {_COLUMNS}
     FROM (
         SELECT * FROM geocoder_streets
-        WHERE search_keys && CAST(:search_keys AS text[])
+        WHERE search_keys && (SELECT CAST(:search_keys AS text[]))
         ORDER BY
             (postcode = ANY(:words) OR split_part(normalized_city, ' ', -1) = ANY(:later_words))
                 DESC,

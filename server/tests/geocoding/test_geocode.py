@@ -2,6 +2,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from gatecue.geocoding.repository import MAX_STREET_COUNT
 from tests.support.town import EXAMPLETON, LAT, LNG, SAMPLEVILLE_FT, get_latitude, load_town
 
 
@@ -93,6 +94,21 @@ def test_typed_locality_outranks_position(geocode, locality):
 )
 def test_position_breaks_ties(geocode, feet_north, expected_city):
     assert expected_city in geocode("10 twin st", feet_north)[0]["label"]
+
+
+@pytest.mark.parametrize(
+    ("text", "feet_north"),
+    [("1 main st", 7_000_000), ("1 main st town70", 0), ("1 main st 20070", 0), ("71 main st", 0)],
+)
+def test_finds_one_of_more_namesakes_than_are_scored(session, geocode, text, feet_north):
+    rows = [
+        (number, "Main St", "", index * 100_000, f"Town{index}", "MA", f"200{index:02}")
+        for index in range(MAX_STREET_COUNT + 20)
+        for number in (1, index + 1)
+    ]
+    load_town(session, rows)
+
+    assert "Town70" in geocode(text, feet_north)[0]["label"]
 
 
 def test_units_within_100_ft_give_one_candidate(geocode):
