@@ -1,10 +1,8 @@
-import {
-  differenceInCalendarDays,
-  format,
-  formatDistanceStrict,
-  type Locale,
-  startOfDay,
-} from 'date-fns';
+import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { startOfDay } from 'date-fns/startOfDay';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import type { i18n } from 'i18next';

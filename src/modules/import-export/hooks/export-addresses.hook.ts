@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../core/services/services.context';
 import { showToast } from '../../../shared/components';

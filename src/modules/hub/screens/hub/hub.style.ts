@@ -10,5 +10,5 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },
-  state: { flexGrow: 1 },
+  state: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -23,6 +23,12 @@ export const useStyles = createStyleHook(colors => ({
   viewControls: { gap: spacing.md, pointerEvents: 'box-none' },
   floating: { boxShadow: shadows.floating },
   floatingNotice: { borderRadius: radius.card, boxShadow: shadows.floating },
+  hint: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: radius.pill,
+    boxShadow: shadows.floating,
+  },
   roundButton: {
     borderWidth: 1,
     borderColor: colors.border,

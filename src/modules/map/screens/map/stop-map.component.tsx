@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapViewComponent, MapViewProps } from '../../../../core/services';
 import {
   Badge,
-  BadgeRow,
   IconButton,
   Notice,
   Screen,
@@ -59,9 +58,9 @@ export function StopMap({
               style={styles.floating}
             />
             {shared.isIncomplete && (
-              <BadgeRow>
+              <View style={styles.hint}>
                 <Badge icon="search-outline" label={t('map.zoomIn')} />
-              </BadgeRow>
+              </View>
             )}
           </View>
           <View style={styles.viewControls}>
