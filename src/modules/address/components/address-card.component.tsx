@@ -11,7 +11,7 @@ interface AddressCardProps {
 }
 
 /** Subscribes to its own distance text, so a fix re-renders only the cards whose text changed. */
-export const AddressCard = memo(function AddressCard({
+export const AddressCard = memo(function AddressCardContent({
   address,
   onPress,
 }: AddressCardProps): ReactNode {

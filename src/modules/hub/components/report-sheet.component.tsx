@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../core/api/api-error';
 import {
   Button,
-  Icon,
   type IconName,
   ListGroup,
   Notice,
-  RowLayout,
+  RadioRow,
   Sheet,
   showToast,
-  Touchable,
 } from '../../../shared/components';
 import { useReportEntry } from '../hooks/entry-queries.hook';
 import type { ReportReason } from '../repositories/entry.repository';
@@ -51,29 +49,16 @@ export function ReportSheet({ entryId, onClose }: ReportSheetProps): ReactNode {
       message={t('hub.report.message')}
     >
       <ListGroup>
-        {REASONS.map(({ reason, icon }) => {
-          const isSelected = reason === selectedReason;
-          return (
-            <Touchable
-              key={reason}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => setSelectedReason(reason)}
-            >
-              <RowLayout
-                icon={icon}
-                label={t(`hub.report.reasons.${reason}.label`)}
-                description={t(`hub.report.reasons.${reason}.description`)}
-              >
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={isSelected ? 'primary' : 'switchTrack'}
-                />
-              </RowLayout>
-            </Touchable>
-          );
-        })}
+        {REASONS.map(({ reason, icon }) => (
+          <RadioRow
+            key={reason}
+            icon={icon}
+            label={t(`hub.report.reasons.${reason}.label`)}
+            description={t(`hub.report.reasons.${reason}.description`)}
+            isSelected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
+        ))}
       </ListGroup>
       {report.error && (
         <Notice
