@@ -5,7 +5,7 @@ body,
   width: 100%;
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
   -webkit-font-smoothing: antialiased;
 }
 
