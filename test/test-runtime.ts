@@ -17,7 +17,8 @@ export type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
 
 const activeRuntimes: Runtime[] = [];
 
-// `afterEach` is undefined when a benchmark imports this module.
+// Undefined when a benchmark or the trace replay imports this module.
+declare const afterEach: unknown;
 if (typeof afterEach === 'function') {
   afterEach(() => activeRuntimes.splice(0).forEach(runtime => runtime.stop()));
 }
