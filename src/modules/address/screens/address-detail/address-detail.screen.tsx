@@ -93,7 +93,6 @@ function AddressDetail({ address }: { address: SavedAddress }): ReactNode {
         )}
         <AddressBadges address={address} />
       </DetailHeader>
-      <SyncErrorNotice address={address} />
       {address.gateCode === '' ? (
         <Notice
           icon="keypad-outline"
@@ -103,6 +102,7 @@ function AddressDetail({ address }: { address: SavedAddress }): ReactNode {
       ) : (
         <CodeCard code={address.gateCode} />
       )}
+      <SyncErrorNotice address={address} />
       <CodeList codes={address.extraCodes} />
       <NoteCard
         icon="walk-outline"

@@ -7,6 +7,7 @@ import {
   IconButton,
   Screen,
   SearchField,
+  SkeletonList,
   StateView,
 } from '../../../../shared/components';
 import { useTheme } from '../../../../shared/theme';
@@ -81,7 +82,7 @@ export function AddressListScreen(): ReactNode {
             )}
           </View>
         }
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={viewModel.isLoading ? <SkeletonList /> : emptyState}
         refreshControl={
           <RefreshControl
             refreshing={viewModel.isRefreshing}

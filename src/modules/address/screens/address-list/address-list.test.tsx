@@ -4,7 +4,10 @@ import {
   pressButton,
   renderApp,
 } from '../../../../../test/render-app';
-import { createTestRuntime } from '../../../../../test/test-runtime';
+import {
+  createTestRuntime,
+  TEST_EMAIL,
+} from '../../../../../test/test-runtime';
 import * as stopCardModule from '../../../../shared/components/list/stop-card.component';
 
 const FEET_PER_DEGREE_LAT = 364_813;
@@ -41,6 +44,19 @@ it('shows the empty state and the Add button to a new account', async () => {
 
   expect(screen.getByText('No addresses yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add address' })).toBeEnabled();
+});
+
+it('shows skeleton rows, not the empty state, until the first pull ends', async () => {
+  const phone = await createTestRuntime({ email: null });
+  await renderApp(phone);
+  phone.connection.intercept = () => new Promise(() => {});
+
+  await act(() =>
+    phone.runtime.session.start(phone.api.createSession(TEST_EMAIL)),
+  );
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByText('No addresses yet')).toBeNull();
 });
 
 it('shows 640 ft as "640 ft" and 1.34 mi as "1.3 mi"', async () => {

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../../store/hooks';
 import { useRuntime } from '../../../../store/runtime.context';
+import { selectIsAwaitingFirstPull } from '../../../sync/store/sync.selector';
 import { useSortOrigin } from '../../hooks/sort-origin.hook';
 import { searchAddresses } from '../../search/address-search.util';
 import { sortAddresses } from '../../search/address-sort.util';
@@ -10,6 +11,7 @@ import type { SavedAddress } from '../../store/address.types';
 
 interface AddressListViewModel {
   hasAddresses: boolean;
+  isLoading: boolean;
   visibleAddresses: SavedAddress[];
   query: string;
   setQuery: (query: string) => void;
@@ -27,6 +29,7 @@ export function useAddressListViewModel(): AddressListViewModel {
   const isFocused = useIsFocused();
   const { syncEngine } = useRuntime();
   const addresses = useAppSelector(selectAddresses);
+  const isAwaitingFirstPull = useAppSelector(selectIsAwaitingFirstPull);
   const [query, setQuery] = useState('');
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A native scroll cancels the touch, so both states are needed to know that a finger is down.
@@ -57,6 +60,7 @@ export function useAddressListViewModel(): AddressListViewModel {
 
   return {
     hasAddresses: addresses.length > 0,
+    isLoading: isAwaitingFirstPull && addresses.length === 0,
     visibleAddresses,
     query,
     setQuery,
