@@ -16,10 +16,7 @@ test('search', async ({ driver, openPhone, capture, t }) => {
   await phone.searchHub('s');
   await capture('hub-too-short', phone.getText(t('hub.search.tooShort.title')));
   await phone.searchHub('st');
-  await capture(
-    'hub-results',
-    phone.page.getByRole('button', { name: /\d St/ }).first(),
-  );
+  await capture('hub-results', phone.getRow('1121 Market St'));
   await phone.searchHub('zzzz');
   await capture(
     'hub-no-results',
@@ -125,7 +122,9 @@ test('the map without pins', async ({
 }) => {
   const phone = await openPhone(await createDriver());
   await phone.openTab(t('common.tabs.map'));
-  await capture('map-empty', phone.getText(t('map.empty.title')));
+  await capture('map-empty', phone.getButton(t('map.recenter')));
+  await phone.updateDevice({ isOnline: false });
+  await capture('map-empty-offline', phone.getText(t('map.empty.title')));
 });
 
 test('the map without a key', async ({ driver, openPhone, capture, t }) => {

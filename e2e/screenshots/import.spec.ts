@@ -23,7 +23,7 @@ test('an import', async ({ driver, openPhone, capture, t }) => {
     'invalid',
   ] as const) {
     const tab = phone.page.getByRole('tab', {
-      name: t(`importExport.status.${status}.label`),
+      name: new RegExp(`^${t(`importExport.status.${status}.label`)}`),
     });
     await tab.click();
     await capture(`import-preview-${status.replace('_', '-')}`, tab);
