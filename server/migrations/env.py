@@ -1,11 +1,16 @@
+from importlib import import_module
+
 from alembic import context
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import Connection
 
-import gatecue.app  # noqa: F401  Registers every model on Base.metadata.
 from gatecue.database import Base
 from gatecue.migration import open_connection
 from gatecue.settings import get_settings
+
+# Importing a model registers its table on Base.metadata.
+for package in ("accounts", "addresses", "entries", "geocoding", "imports"):
+    import_module(f"gatecue.{package}.models")
 
 
 def run_migrations(connection: Connection) -> None:

@@ -84,16 +84,22 @@ def list_active_entries(
     return sorted(entries, key=lambda entry: entry_ids.index(entry.id))
 
 
-def list_nearby_entries(
-    session: Session, viewer_id: UUID, lat: float, lng: float, radius_mi: float
-) -> list[SharedEntry]:
+def is_within_radius(lat: float, lng: float, radius_mi: float) -> ColumnElement[bool]:
     use_spheroid = False  # The app measures on a sphere too.
-    is_within_radius = func.ST_DWithin(
+    return func.ST_DWithin(
         Entry.location, build_point(lat, lng), radius_mi * METERS_PER_MILE, use_spheroid
     )
-    statement = (
-        SELECT_SHARED_ENTRIES.where(~Entry.is_hidden, is_within_radius)
+
+
+def select_nearby_entries(lat: float, lng: float, radius_mi: float) -> Select[*tuple[Any, ...]]:
+    return (
+        SELECT_SHARED_ENTRIES.where(~Entry.is_hidden, is_within_radius(lat, lng, radius_mi))
         .order_by(build_distance(lat, lng))
         .limit(MAX_RESULT_COUNT)
     )
-    return fetch_entries(session, viewer_id, statement)
+
+
+def list_nearby_entries(
+    session: Session, viewer_id: UUID, lat: float, lng: float, radius_mi: float
+) -> list[SharedEntry]:
+    return fetch_entries(session, viewer_id, select_nearby_entries(lat, lng, radius_mi))

@@ -16,7 +16,7 @@ from gatecue.entries.repository import build_distance, list_active_entries
 from gatecue.entries.schemas import SharedEntry
 from gatecue.entries.search_text import Clauses, build_query_patterns
 
-MAX_SORTED_MATCH_COUNT = 2_000
+MAX_SORTED_MATCH_COUNT = 5_000
 MAX_SCANNED_ENTRY_COUNT = 10_000
 
 
