@@ -82,7 +82,7 @@ def _split_text(text: str, delimiter: str, *, strict: bool) -> Iterator[Numbered
     lines = io.StringIO(text, newline=None)
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
     for row_number, values in enumerate(reader, start=1):
-        if any(value.strip() for value in values):
+        if "".join(values).strip():
             yield row_number, [read_text_cell(value) for value in values]
 
 
