@@ -65,7 +65,7 @@ async function startDevelopment(): Promise<void> {
         ? [
             {
               name: 'worker',
-              command: 'poetry run celery -A gatecue.worker worker --beat',
+              command: 'poetry run celery -A gatecue.worker worker --pool solo',
               cwd: SERVER_DIRECTORY,
               env: environment,
             },
