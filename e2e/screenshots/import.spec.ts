@@ -33,7 +33,11 @@ test('an import', async ({ driver, openPhone, capture, t }) => {
     'import-drafts',
     phone.getText(t('importExport.drafts.title', { count: 1 })),
   );
-  await phone.getRow(t('importExport.drafts.dismiss')).first().click();
+  await phone.pressButton(t('importExport.drafts.dismiss'));
+  await capture('import-dismiss-draft', phone.getSheetTitle());
+  await phone.pressSheetButton(
+    t('importExport.drafts.dismissConfirm', { count: 1 }),
+  );
   await capture('import-done', phone.getText(t('importExport.result.message')));
 });
 
