@@ -1,4 +1,6 @@
+import json
 import re
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -12,9 +14,10 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from gatecue.app import create_app
 from tests.support.drivers import get_error
-from tests.test_cli import OPENAPI_PATH
 
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 PUBLIC_PATHS = {
     "/health",
     "/auth/signup",
@@ -37,6 +40,12 @@ PROTECTED_ROUTES = [
     for method in operations
     if path not in PUBLIC_PATHS
 ]
+
+
+def test_committed_openapi_file_is_current(settings):
+    assert create_app().openapi() == json.loads(OPENAPI_PATH.read_text()), (
+        "Run `npm run generate-api`."
+    )
 
 
 @pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)

@@ -1,3 +1,4 @@
+import json
 import socket
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
@@ -6,7 +7,7 @@ import httpx2
 import pytest
 
 from tests.support.drivers import get_error, get_values, sign_up_driver
-from tests.support.events import receive_event, subscribe_to_events
+from tests.support.events import open_socket, receive_close_code, receive_event, subscribe_to_events
 from tests.support.processes import HOST, find_free_port, run_server, wait_until
 from tests.support.tcp_proxy import run_tcp_proxy
 
@@ -68,6 +69,7 @@ def test_open_socket_is_told_to_pull_after_a_database_restart(
     database_proxy, proxied_server, live_driver
 ):
     with subscribe_to_events(proxied_server, live_driver) as events_socket:
+        # A delivered hint shows that the server's first LISTEN has completed.
         live_driver.save_address()
         wait_until(lambda: receive_event(events_socket) == {"type": "addresses_changed"})
 
@@ -76,6 +78,17 @@ def test_open_socket_is_told_to_pull_after_a_database_restart(
 
         event_types = {receive_event(events_socket)["type"] for _ in range(2)}
         assert event_types == {"addresses_changed", "account_changed"}
+
+
+def test_socket_is_told_to_retry_while_the_database_is_down(
+    database_proxy, proxied_server, live_driver
+):
+    database_proxy.stop()
+
+    with open_socket(proxied_server) as events_socket:
+        events_socket.send(json.dumps({"token": live_driver.token}))
+
+        assert receive_close_code(events_socket) == 1013
 
 
 def test_acknowledged_writes_survive_a_killed_server(live_database_url, live_server):

@@ -7,6 +7,7 @@ and "% oak%" a prefix. A trigram index serves both, also for one or two characte
 from dataclasses import dataclass
 
 from gatecue.geocoding.normalizer import expand_word, fold_text, normalize_street, split_words
+from gatecue.geocoding.vocabulary import TITLES_BY_ABBREVIATION
 
 MAX_QUERY_WORD_COUNT = 12
 
@@ -45,8 +46,8 @@ def build_query_patterns(query: str) -> QueryPatterns:
     typed_words = split_words(query)[:MAX_QUERY_WORD_COUNT]
     canonical_words = normalize_street(query).split()[:MAX_QUERY_WORD_COUNT]
     prefix_clauses = [
-        build_prefix_clause(typed, canonical, is_last=index == len(typed_words) - 1)
-        for index, (typed, canonical) in enumerate(zip(typed_words, canonical_words, strict=True))
+        build_prefix_clause(word, canonical_words, is_last=index == len(typed_words) - 1)
+        for index, word in enumerate(typed_words)
     ]
     return QueryPatterns(
         whole_word_clauses=[(f"% {word} %",) for word in canonical_words] + literal_clauses,
@@ -54,9 +55,11 @@ def build_query_patterns(query: str) -> QueryPatterns:
     )
 
 
-def build_prefix_clause(typed_word: str, canonical_word: str, *, is_last: bool) -> tuple[str, ...]:
-    if typed_word.isdigit() and not is_last:
-        return (f"% {typed_word} %",)  # "45 oak" must not find 450 Oak Street.
-    if canonical_word.startswith(typed_word):
-        return (f"% {typed_word}%",)
-    return (f"% {typed_word}%", f"% {canonical_word} %")
+def build_prefix_clause(word: str, canonical_words: list[str], *, is_last: bool) -> tuple[str, ...]:
+    """Match `word` as the start of a word, or as the abbreviation that it may be."""
+    if word.isdigit() and not is_last:
+        return (f"% {word} %",)  # "45 oak" must not find 450 Oak Street.
+    full_forms = [expand_word(word)]
+    if TITLES_BY_ABBREVIATION.get(word) in canonical_words:
+        full_forms.append(TITLES_BY_ABBREVIATION[word])
+    return (f"% {word}%", *(f"% {form} %" for form in full_forms if not form.startswith(word)))

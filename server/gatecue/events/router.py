@@ -5,7 +5,6 @@ from uuid import UUID
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
-from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
@@ -29,19 +28,19 @@ class AuthenticationMessage(Schema):
 @router.websocket("/events")
 async def stream_events(websocket: WebSocket) -> None:
     await websocket.accept()
-    close_code = None
     try:
         await serve_client(websocket)
+    except* WebSocketDisconnect:
+        pass
     except* ApiError:
-        close_code = UNAUTHORIZED_CLOSE_CODE
-    except* (TimeoutError, OperationalError, WebSocketDisconnect):
-        close_code = status.WS_1013_TRY_AGAIN_LATER
-    if (
-        close_code
-        and websocket.client_state is websocket.application_state is WebSocketState.CONNECTED
-    ):
-        with suppress(WebSocketDisconnect):
-            await websocket.close(close_code)
+        await close_socket(websocket, UNAUTHORIZED_CLOSE_CODE)
+    except* (TimeoutError, OperationalError):
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def close_socket(websocket: WebSocket, code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
 
 
 async def serve_client(websocket: WebSocket) -> None:

@@ -18,6 +18,8 @@ from tests.support.drivers import LAT, LNG, get_error, get_values, offset_latitu
         ("3 Stanford Road", "sta"),
         ("8 Saint Paul Street", "st paul st"),
         ("8 St Paul Street", "saint paul"),
+        ("8 Saint Paul Street", "st pa"),
+        ("14 County Road 9", "14 county rd 9"),
         ("20 Fifth Avenue", "20 5th ave"),
         ("6 O'Brien Highway", "obrien"),
         ("100% Plaza", "100%"),

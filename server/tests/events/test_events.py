@@ -1,15 +1,8 @@
 import pytest
-from websockets.exceptions import ConnectionClosed
 
 from tests.support.drivers import sign_up_driver
-from tests.support.events import open_socket, receive_event, subscribe_to_events
+from tests.support.events import open_socket, receive_close_code, receive_event, subscribe_to_events
 from tests.support.processes import run_server
-
-
-def receive_close_code(socket):
-    with pytest.raises(ConnectionClosed) as closed:
-        receive_event(socket)
-    return closed.value.rcvd.code
 
 
 def test_address_write_sends_a_hint_without_contents(live_server, live_driver):

@@ -1,6 +1,8 @@
 import json
 from contextlib import contextmanager
 
+import pytest
+from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
 from tests.support.processes import TIMEOUT_SECONDS
@@ -12,6 +14,12 @@ def open_socket(server):
 
 def receive_event(socket):
     return json.loads(socket.recv(TIMEOUT_SECONDS))
+
+
+def receive_close_code(socket):
+    with pytest.raises(ConnectionClosed) as closed:
+        receive_event(socket)
+    return closed.value.rcvd.code
 
 
 @contextmanager
