@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     SERVICE_UNAVAILABLE = auto()
     FILE_TOO_LARGE = auto()
     TOO_MANY_ROWS = auto()
+    TOO_MANY_COLUMNS = auto()
     UNSUPPORTED_FILE = auto()
     UNREADABLE_FILE = auto()
     MISSING_HEADER = auto()
@@ -45,6 +46,7 @@ STATUS_CODES = {
     ErrorCode.SERVICE_UNAVAILABLE: 503,
     ErrorCode.FILE_TOO_LARGE: 413,
     ErrorCode.TOO_MANY_ROWS: 422,
+    ErrorCode.TOO_MANY_COLUMNS: 422,
     ErrorCode.UNSUPPORTED_FILE: 415,
     ErrorCode.UNREADABLE_FILE: 422,
     ErrorCode.MISSING_HEADER: 422,

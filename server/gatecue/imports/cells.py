@@ -31,6 +31,8 @@ class Cell(NamedTuple):
 
 EMPTY_CELL = Cell("")
 
+NumberedRow = tuple[int, list[Cell]]
+
 
 def read_text_cell(value: str) -> Cell:
     text = value.strip()

@@ -8,9 +8,10 @@ from gatecue.addresses.models import Address
 from gatecue.addresses.schemas import AddressFields
 from gatecue.clock import get_current_time
 from gatecue.errors import ApiError, ErrorCode
+from gatecue.imports.errors import SpreadsheetError
 from gatecue.imports.models import ImportJob
 from gatecue.imports.preview import classify_rows
-from gatecue.imports.spreadsheet import SpreadsheetError, read_spreadsheet
+from gatecue.imports.spreadsheet import read_spreadsheet
 
 RETENTION_PERIOD = timedelta(days=1)
 PROGRESS_INTERVAL_ROWS = 100

@@ -6,37 +6,23 @@ import itertools
 import statistics
 import zipfile
 from collections.abc import Iterable, Iterator
-from contextlib import closing
 from dataclasses import dataclass
 
-import openpyxl
 from bs4 import UnicodeDammit
-from openpyxl.worksheet.worksheet import Worksheet
 
 from gatecue.errors import ErrorCode
-from gatecue.imports.cells import Cell, read_text_cell, read_xlsx_cell
+from gatecue.imports.cells import Cell, NumberedRow, read_text_cell
+from gatecue.imports.errors import SpreadsheetError
 from gatecue.imports.headers import Header, parse_header
+from gatecue.imports.workbook import open_sheets
 
-MAX_UNPACKED_BYTES = 50 * 1024 * 1024
 MAX_ROW_COUNT = 5000
-MAX_XLSX_COLUMN_COUNT = 100
-MAX_XLSX_ROW_NUMBER = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 50
 
 # Some Android document providers name a file without its extension.
 SUPPORTED_EXTENSIONS = {"", ".csv", ".tsv", ".tab", ".txt", ".xlsx"}
 # The first one wins a tie, so the commas in a one-column file stay in its addresses.
 _DELIMITERS = ("\t", ";", ",", "|")
-
-NumberedRow = tuple[int, list[Cell]]
-
-
-class SpreadsheetError(Exception):
-    """The file as a whole cannot be imported."""
-
-    def __init__(self, code: ErrorCode) -> None:
-        super().__init__(code.value)
-        self.code = code
 
 
 @dataclass(frozen=True)
@@ -88,32 +74,16 @@ def _split_text(text: str, delimiter: str, *, strict: bool) -> Iterator[Numbered
 
 def _read_xlsx(content: bytes) -> list[SheetRow]:
     try:
-        with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            # zipfile never inflates a member beyond the size that its entry declares.
-            if sum(entry.file_size for entry in archive.infolist()) > MAX_UNPACKED_BYTES:
-                raise SpreadsheetError(ErrorCode.FILE_TOO_LARGE)
-        with closing(
-            openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        ) as workbook:
-            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            return _collect_rows(
-                {sheet.title if len(sheets) > 1 else "": _split_sheet(sheet) for sheet in sheets}
-            )
+        with open_sheets(content) as rows_by_sheet:
+            # Rows carry a sheet name only where it tells them apart.
+            if len(rows_by_sheet) == 1:
+                return _collect_rows({"": next(iter(rows_by_sheet.values()))})
+            return _collect_rows(rows_by_sheet)
     except SpreadsheetError:
         raise
     # openpyxl has no error type of its own: damaged input raises whatever its parser runs into.
     except Exception as error:
         raise SpreadsheetError(ErrorCode.UNREADABLE_FILE) from error
-
-
-def _split_sheet(sheet: Worksheet) -> Iterator[NumberedRow]:
-    # Explicit bounds override the dimensions in the file, which some programs write wrongly.
-    rows = sheet.iter_rows(max_row=MAX_XLSX_ROW_NUMBER, max_col=MAX_XLSX_COLUMN_COUNT)
-    for row_number, xlsx_cells in enumerate(rows, start=1):
-        if any(cell.value is not None for cell in xlsx_cells):
-            cells = [read_xlsx_cell(cell) for cell in xlsx_cells]
-            if any(cell.text for cell in cells):
-                yield row_number, cells
 
 
 def _collect_rows(rows_by_sheet: dict[str, Iterator[NumberedRow]]) -> list[SheetRow]:

@@ -3,13 +3,15 @@ import io
 from openpyxl import Workbook
 
 
-def build_xlsx(rows, number_formats=None, other_sheets=None):
+def build_xlsx(rows, number_formats=None, other_sheets=None, merged_ranges=()):
     """`number_formats` maps cell references of the first sheet, such as "B2", to formats."""
     workbook = Workbook()
     for row in rows:
         workbook.active.append(row)
     for reference, number_format in (number_formats or {}).items():
         workbook.active[reference].number_format = number_format
+    for merged_range in merged_ranges:
+        workbook.active.merge_cells(merged_range)
     for title, sheet_rows in (other_sheets or {}).items():
         sheet = workbook.create_sheet(title)
         for row in sheet_rows:

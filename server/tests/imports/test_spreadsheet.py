@@ -5,13 +5,10 @@ from datetime import datetime
 import pytest
 
 from gatecue.errors import ErrorCode
+from gatecue.imports.errors import SpreadsheetError
 from gatecue.imports.row_parser import parse_row
-from gatecue.imports.spreadsheet import (
-    MAX_ROW_COUNT,
-    MAX_UNPACKED_BYTES,
-    SpreadsheetError,
-    read_spreadsheet,
-)
+from gatecue.imports.spreadsheet import MAX_ROW_COUNT, read_spreadsheet
+from gatecue.imports.workbook import MAX_COLUMN_COUNT, MAX_UNPACKED_BYTES
 from tests.imports.files import build_xlsx
 
 CLEAN_CSV = 'name,address,code,lat,lng\nCafé Peña,"3 Fig Ln, Exampleton",0071,42.5,-71.25\n'
@@ -152,3 +149,23 @@ def test_rejects_an_xlsx_that_unpacks_beyond_the_limit():
 )
 def test_names_why_a_file_is_unusable(content, extension, expected_code):
     assert read_error_code(content, extension) == expected_code
+
+
+def test_merged_code_applies_to_each_row_of_its_range():
+    rows = [["address", "code"], ["1 Fig Ln", "0071"], ["2 Fig Ln"], ["3 Fig Ln"]]
+    content = build_xlsx(rows, merged_ranges=["B2:B3"])
+
+    assert [row.gate_code for row in read_rows(content, ".xlsx")] == ["0071", "0071", ""]
+
+
+def test_record_merged_over_two_rows_is_read_once():
+    rows = [["address", "code"], ["1 Fig Ln", "0071"], [], ["2 Fig Ln", "9"]]
+    content = build_xlsx(rows, merged_ranges=["A2:A3", "B2:B3"])
+
+    assert [row.street for row in read_rows(content, ".xlsx")] == ["1 Fig Ln", "2 Fig Ln"]
+
+
+def test_sheet_over_the_column_limit_is_rejected():
+    content = build_xlsx([["address", *range(MAX_COLUMN_COUNT)], ["1 Fig Ln"]])
+
+    assert read_error_code(content, ".xlsx") == ErrorCode.TOO_MANY_COLUMNS

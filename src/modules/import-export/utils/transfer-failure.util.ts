@@ -4,6 +4,7 @@ import { type AppErrorCode, getErrorCode } from '../../../core/api/api-error';
 const FILE_FAILURES = [
   'file_too_large',
   'too_many_rows',
+  'too_many_columns',
   'unsupported_file',
   'unreadable_file',
   'missing_header',
