@@ -39,7 +39,10 @@ export async function startBackend(redisUrl = ''): Promise<Backend> {
       'poetry',
       `--project=${SERVER_DIRECTORY}`,
       'run',
-      'gatecue',
+      // `poetry -C server install` writes scripts that run only from that directory.
+      'python',
+      '-c',
+      'from gatecue.cli import cli; cli()',
       'serve',
       '--host=127.0.0.1',
       `--port=${apiPort}`,
