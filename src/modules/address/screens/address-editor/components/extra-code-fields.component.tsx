@@ -22,7 +22,7 @@ export function ExtraCodeFields({ form }: { form: AddressForm }): ReactNode {
     <View style={styles.list}>
       {fields.map((field, index) => (
         <View key={field.id} style={styles.row}>
-          <View style={styles.input}>
+          <View style={styles.labelField}>
             <FormTextField
               control={control}
               name={`extraCodes.${index}.label`}
@@ -33,7 +33,7 @@ export function ExtraCodeFields({ form }: { form: AddressForm }): ReactNode {
               onSubmitEditing={() => form.setFocus(`extraCodes.${index}.code`)}
             />
           </View>
-          <View style={styles.input}>
+          <View style={styles.codeField}>
             <FormTextField
               control={control}
               name={`extraCodes.${index}.code`}
@@ -68,7 +68,8 @@ export function ExtraCodeFields({ form }: { form: AddressForm }): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  input: { flex: 1 },
+  labelField: { flex: 4 },
+  codeField: { flex: 3 },
   removeButton: { height: sizes.control, marginHorizontal: -spacing.sm },
   addButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });
