@@ -5,6 +5,7 @@ import type {
   AddressWrite,
   AuthResponse,
 } from '../../src/core/api/api.types';
+import type { Language } from '../../src/shared/i18n';
 import { DEMO_PASSWORD, type DemoAddress, type DemoDriver } from './drivers';
 import { locateAddress } from './town';
 
@@ -16,11 +17,13 @@ export interface DriverSession {
 export async function signUpDriver(
   apiUrl: string,
   { email, displayName }: Omit<DemoDriver, 'addresses'>,
+  language: Language = 'en',
 ): Promise<DriverSession> {
   const client = axios.create({ baseURL: apiUrl, proxy: false });
   const { data } = await client.post<AuthResponse>('/auth/signup', {
     email,
     displayName,
+    language,
     password: DEMO_PASSWORD,
   });
   client.defaults.headers.Authorization = `Bearer ${data.token}`;

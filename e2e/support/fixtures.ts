@@ -19,7 +19,7 @@ import { type Backend, startBackend } from './backend';
 import { Phone } from './phone';
 
 interface TestFixtures {
-  /** The phone's language. */
+  /** The language of the phones and of new accounts. */
   language: Language;
   /** Signs up a new driver through the API. */
   createDriver(
@@ -78,12 +78,16 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  createDriver: async ({ backend }, provide) => {
+  createDriver: async ({ backend, language }, provide) => {
     await provide(async (addresses = [], displayName = 'Sam Rivera') => {
-      const driver = await signUpDriver(backend.apiUrl, {
-        email: createEmail(),
-        displayName,
-      });
+      const driver = await signUpDriver(
+        backend.apiUrl,
+        {
+          email: createEmail(),
+          displayName,
+        },
+        language,
+      );
       for (const address of addresses) {
         await createAddress(driver, address);
       }
