@@ -10,8 +10,7 @@ import {
 } from '../../dev/server';
 import { startBackend } from './backend';
 
-async function loadDatabase(environment: NodeJS.ProcessEnv): Promise<void> {
-  await prepareDatabase(environment);
+async function loadDatabase(): Promise<void> {
   const backend = await startBackend();
   try {
     await loadDemoData(backend.apiUrl, backend.environment);
@@ -28,22 +27,29 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   );
   databaseUrl.pathname = `/gatecue_e2e_${process.pid}`;
   const environment = { ...process.env, DATABASE_URL: databaseUrl.href };
+  await prepareDatabase(environment);
   const outDir = await mkdtemp(path.join(tmpdir(), 'gatecue-preview-'));
   process.env.E2E_DATABASE_URL = databaseUrl.href;
   process.env.E2E_PREVIEW_DIRECTORY = outDir;
 
-  await build({
-    configFile: path.join(__dirname, '../../dev/vite.config.mts'),
-    logLevel: 'error',
-    build: { outDir },
-  });
-  await loadDatabase(environment);
-
-  return async () => {
+  async function tearDownRun(): Promise<void> {
     await rm(outDir, { recursive: true });
     await runServerCommand(
       ['python', path.join(__dirname, 'drop_database.py')],
       environment,
     );
-  };
+  }
+
+  try {
+    await build({
+      configFile: path.join(__dirname, '../../dev/vite.config.mts'),
+      logLevel: 'error',
+      build: { outDir },
+    });
+    await loadDatabase();
+  } catch (error) {
+    await tearDownRun();
+    throw error;
+  }
+  return tearDownRun;
 }
