@@ -22,7 +22,6 @@ import {
 } from '../store/alert.selector';
 import { selectBackgroundIssue } from '../store/monitoring-issue.selector';
 import { useStyles } from './monitoring-banner.style';
-import { MonitoringNotices } from './monitoring-notices.component';
 
 /** Below this window width the stop's label takes the place of the icon. */
 const MIN_WIDTH_WITH_ICON = 360;
@@ -37,33 +36,30 @@ export function MonitoringBanner(): ReactNode {
   const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const action = isMonitoring ? 'stop' : 'start';
   return (
-    <View style={styles.container}>
-      <View style={[styles.banner, isMonitoring && styles.activeBanner]}>
-        <Touchable
-          accessibilityHint={t('alert.banner.openDrive')}
-          onPress={() => navigation.navigate('Drive')}
-          style={styles.summary}
+    <View style={[styles.banner, isMonitoring && styles.activeBanner]}>
+      <Touchable
+        accessibilityHint={t('alert.banner.openDrive')}
+        onPress={() => navigation.navigate('Drive')}
+        style={styles.summary}
+      >
+        {hasIcon && <BannerIcon isMonitoring={isMonitoring} />}
+        <View style={styles.texts}>
+          {isMonitoring ? <ActiveSummary /> : <InactiveSummary />}
+        </View>
+      </Touchable>
+      <Touchable
+        aria-label={t(`alert.banner.${action}Label`)}
+        onPress={isMonitoring ? stopMonitoring : startMonitoring}
+        style={[styles.toggle, isMonitoring && styles.activeToggle]}
+      >
+        <AppText
+          variant="action"
+          color={isMonitoring ? 'banner' : 'onPrimary'}
+          maxFontSizeMultiplier={1.4}
         >
-          {hasIcon && <BannerIcon isMonitoring={isMonitoring} />}
-          <View style={styles.texts}>
-            {isMonitoring ? <ActiveSummary /> : <InactiveSummary />}
-          </View>
-        </Touchable>
-        <Touchable
-          aria-label={t(`alert.banner.${action}Label`)}
-          onPress={isMonitoring ? stopMonitoring : startMonitoring}
-          style={[styles.toggle, isMonitoring && styles.activeToggle]}
-        >
-          <AppText
-            variant="action"
-            color={isMonitoring ? 'banner' : 'onPrimary'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {t(`alert.banner.${action}`)}
-          </AppText>
-        </Touchable>
-      </View>
-      <MonitoringNotices />
+          {t(`alert.banner.${action}`)}
+        </AppText>
+      </Touchable>
     </View>
   );
 }

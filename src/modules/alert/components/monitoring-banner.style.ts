@@ -1,7 +1,6 @@
 import { createStyleHook, radius, sizes, spacing } from '../../../shared/theme';
 
 export const useStyles = createStyleHook(colors => ({
-  container: { gap: spacing.sm },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

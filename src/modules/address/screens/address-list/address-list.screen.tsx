@@ -12,6 +12,7 @@ import {
 } from '../../../../shared/components';
 import { useTheme } from '../../../../shared/theme';
 import { MonitoringBanner } from '../../../alert/components/monitoring-banner.component';
+import { MonitoringNotices } from '../../../alert/components/monitoring-notices.component';
 import { ImportDraftsBanner } from '../../../import-export/components/import-drafts-banner.component';
 import { SyncBanner } from '../../../sync/components/sync-banner.component';
 import { AddressCard } from '../../components/address-card.component';
@@ -61,6 +62,9 @@ export function AddressListScreen(): ReactNode {
 
   return (
     <Screen header={<AppBar variant="tab" title={t('address.list.title')} />}>
+      <View style={styles.banner}>
+        <MonitoringBanner />
+      </View>
       <FlatList
         testID="address-list"
         data={viewModel.visibleAddresses}
@@ -70,7 +74,7 @@ export function AddressListScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <MonitoringBanner />
+            <MonitoringNotices />
             <SyncBanner />
             <ImportDraftsBanner />
             {viewModel.hasAddresses && (

@@ -8,7 +8,17 @@ import {
 const ADD_BUTTON_SIZE = 58;
 
 export const useStyles = createStyleHook(colors => ({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   contentAboveAddButton: { paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.lg },
   header: { gap: spacing.md },
   addButton: {
