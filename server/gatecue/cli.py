@@ -12,6 +12,9 @@ from gatecue.logs import LOGGING_CONFIG
 from gatecue.migration import DatabaseSetupError, create_database_if_missing, upgrade_database
 from gatecue.settings import get_settings
 
+# Longer than a proxy keeps an idle connection, so the server never closes one as it is reused.
+KEEP_ALIVE_SECONDS = 130
+
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command("import-addresses")(import_addresses)
 
@@ -43,6 +46,7 @@ def serve_api(
         reload=reload,
         reload_dirs=[str(Path(__file__).parent)] if reload else None,
         log_config=LOGGING_CONFIG,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_BODY_BYTES,
     )
 
