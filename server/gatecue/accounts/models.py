@@ -46,3 +46,11 @@ class MagicLink(Base):
     email: Mapped[str] = mapped_column(index=True)
     language: Mapped[Language] = mapped_column(Text)
     expires_at: Mapped[datetime]
+
+
+class DeletedAccount(Base):
+    """Tells a deleted account from one that is missing, as after a restore from a backup."""
+
+    __tablename__ = "deleted_accounts"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)

@@ -5,11 +5,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from gatecue.accounts import schemas
-from gatecue.accounts.models import AuthSession, MagicLink, User
+from gatecue.accounts.models import AuthSession, DeletedAccount, MagicLink, User
 from gatecue.accounts.passwords import hash_password, verify_password
 from gatecue.accounts.sessions import (
     Identity,
     build_unauthorized_error,
+    hash_user_id,
     issue_token,
     lock_user,
     revoke_sessions,
@@ -97,6 +98,8 @@ def set_password(session: Session, identity: Identity, update: schemas.PasswordU
 
 def delete_account(session: Session, user: User) -> None:
     """Delete the user. Foreign keys cascade to every table but magic_links, which has none."""
+    lock_user(session, user.id)
+    session.add(DeletedAccount(user_id_hash=hash_user_id(user.id)))
     session.execute(delete(MagicLink).where(MagicLink.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
     publish_event(session, user.id, EventType.SESSIONS_REVOKED)

@@ -1,5 +1,6 @@
 """Bearer tokens. Each is a JWT that names a session row, so deleting the row revokes it."""
 
+import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -8,7 +9,7 @@ import jwt
 from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.orm import Session
 
-from gatecue.accounts.models import AuthSession, User
+from gatecue.accounts.models import AuthSession, DeletedAccount, User
 from gatecue.clock import get_current_time
 from gatecue.errors import ApiError, ErrorCode
 from gatecue.events.publisher import EventType, publish_event
@@ -31,7 +32,14 @@ def build_unauthorized_error() -> ApiError:
     return ApiError(ErrorCode.UNAUTHORIZED, message, BEARER_CHALLENGE)
 
 
-def build_account_deleted_error() -> ApiError:
+def hash_user_id(user_id: UUID) -> str:
+    return hashlib.sha256(user_id.bytes).hexdigest()
+
+
+def build_missing_user_error(session: Session, user_id: UUID) -> ApiError:
+    """A phone erases its data on `account_deleted`, so only a recorded deletion gives that code."""
+    if session.get(DeletedAccount, hash_user_id(user_id)) is None:
+        return build_unauthorized_error()
     message = "The bearer token's account was deleted."
     return ApiError(ErrorCode.ACCOUNT_DELETED, message, BEARER_CHALLENGE)
 
@@ -54,13 +62,14 @@ def authenticate_token(session: Session, token: str) -> Identity:
     except jwt.InvalidTokenError as error:
         raise build_unauthorized_error() from error
 
+    user_id = UUID(claims["sub"])
     row = session.execute(
         select(User, AuthSession)
         .outerjoin(AuthSession, and_(AuthSession.id == UUID(claims["sid"]), ~is_session_expired()))
-        .where(User.id == UUID(claims["sub"]))
+        .where(User.id == user_id)
     ).one_or_none()
     if row is None:
-        raise build_account_deleted_error()
+        raise build_missing_user_error(session, user_id)
     user, auth_session = row
     if auth_session is None:
         raise build_unauthorized_error()
@@ -87,5 +96,5 @@ def lock_user(session: Session, user_id: UUID) -> User:
     """Reload the user and serialize their writes until the transaction ends."""
     user = session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     if user is None:
-        raise build_account_deleted_error()
+        raise build_missing_user_error(session, user_id)
     return user

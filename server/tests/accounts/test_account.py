@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
-from gatecue.accounts.models import AuthSession
+from gatecue.accounts.models import AuthSession, User
 from gatecue.database import Base
 from tests.support.drivers import PASSWORD, Driver, format_time, get_error, post_signin
 from tests.support.mailbox import post_link_token, request_link_token
@@ -92,6 +92,12 @@ def test_deletion_is_reported_to_other_phones(driver):
     driver.delete("/account")
 
     assert get_error(second_phone.get("/addresses")) == (401, "account_deleted")
+
+
+def test_missing_account_is_not_reported_as_deleted(session, driver):
+    session.execute(delete(User))
+
+    assert get_error(driver.get("/addresses")) == (401, "unauthorized")
 
 
 def test_deletion_removes_entries_from_the_hub(driver, other_driver):
