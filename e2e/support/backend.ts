@@ -61,7 +61,9 @@ export async function startBackend(redisUrl = ''): Promise<Backend> {
     ],
     `tcp:127.0.0.1:${smtpPort}`,
   );
-  await Promise.all([database.start(), api.start(), mail.start()]);
+  await database.start();
+  await api.start();
+  await mail.start();
 
   return {
     apiUrl,

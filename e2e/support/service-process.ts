@@ -32,6 +32,7 @@ export class ServiceProcess {
         window: 0,
       });
     } catch (cause) {
+      await this.kill();
       throw new Error(
         `${this.command.join(' ')} did not start:\n${this.output}`,
         { cause },
