@@ -1,7 +1,7 @@
 import { selectAddressById } from '../src/modules/address/store/address.selector';
 import { addAddresses } from '../src/modules/address/store/address.thunk';
-import type { AlertDistanceFt } from '../src/modules/alert/alert-distance.util';
-import { getSpeechText } from '../src/modules/alert/alert-text.util';
+import type { AlertDistanceFt } from '../src/modules/alert/utils/alert-distance.util';
+import { getSpeechText } from '../src/modules/alert/utils/alert-text.util';
 import type { Alert } from '../src/modules/alert/alert.types';
 import { selectAlertStates } from '../src/modules/alert/store/alert.selector';
 import { getDistanceFt } from '../src/shared/geo';

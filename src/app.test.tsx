@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../test/render-app';
 import { createTestRuntime } from '../test/test-runtime';
-import * as sortModule from './modules/address/search/address-sort.util';
+import * as sortModule from './modules/address/utils/address-sort.util';
 
 afterEach(() => jest.restoreAllMocks());
 

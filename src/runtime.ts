@@ -8,13 +8,13 @@ import type { CoreServices } from './core/services';
 import {
   type AlertMonitor,
   createAlertMonitor,
-} from './modules/alert/alert-monitor.service';
+} from './modules/alert/services/alert-monitor.service';
 import {
   createSessionManager,
   type SessionManager,
 } from './modules/auth/services/session-manager.service';
 import { createSessionStorage } from './modules/auth/services/session-storage.service';
-import { getPhoneLanguage } from './modules/settings/language.util';
+import { getPhoneLanguage } from './modules/settings/utils/language.util';
 import { selectSettings } from './modules/settings/store/settings.selector';
 import { createEventStream } from './modules/sync/services/event-stream.service';
 import {

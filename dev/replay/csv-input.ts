@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { ARRIVAL_DISTANCE_FT } from '../../src/modules/alert/alert-state.util';
+import { ARRIVAL_DISTANCE_FT } from '../../src/modules/alert/utils/alert-state.util';
 
 const numberCell = z
   .string()

@@ -1,12 +1,12 @@
 import { startPhoneProcess } from '../../test/doubles/phone-process';
 
-test('is not in the foreground in a headless process', () => {
+it('is not in the foreground in a headless process', () => {
   startPhoneProcess('android', 'background');
   const lifecycle = require('./app-lifecycle').createAppLifecycle();
   expect(lifecycle.isForeground()).toBe(false);
 });
 
-test('reports only transitions into and out of the background', () => {
+it('reports only transitions into and out of the background', () => {
   const phone = startPhoneProcess('ios');
   const onChange = jest.fn();
   require('./app-lifecycle').createAppLifecycle().onChange(onChange);

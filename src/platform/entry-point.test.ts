@@ -76,7 +76,7 @@ function startHeadlessProcess(app: TestRuntime) {
   return { geolocation, notifications, speech, arriveAtStop };
 }
 
-test('the fix that starts a headless process posts the alert', async () => {
+it('the fix that starts a headless process posts the alert', async () => {
   const phone = startHeadlessProcess(await createMonitoringRuntime());
   await phone.arriveAtStop();
   expect(phone.notifications.displayed).toMatchObject([
@@ -84,7 +84,7 @@ test('the fix that starts a headless process posts the alert', async () => {
   ]);
 });
 
-test('a headless process speaks the gate code', async () => {
+it('a headless process speaks the gate code', async () => {
   const phone = startHeadlessProcess(await createMonitoringRuntime());
   await phone.arriveAtStop();
   expect(phone.speech.utterances).toMatchObject([
@@ -92,7 +92,7 @@ test('a headless process speaks the gate code', async () => {
   ]);
 });
 
-test('the next headless process does not repeat the alert', async () => {
+it('the next headless process does not repeat the alert', async () => {
   const app = await createMonitoringRuntime();
   await startHeadlessProcess(app).arriveAtStop();
   const phone = startHeadlessProcess(app);
@@ -100,7 +100,7 @@ test('the next headless process does not repeat the alert', async () => {
   expect(phone.notifications.displayed).toEqual([]);
 });
 
-test('a headless process stops GPS when monitoring is off', async () => {
+it('a headless process stops GPS when monitoring is off', async () => {
   const app = await createMonitoringRuntime();
   await app.runtime.alertMonitor.stopMonitoring();
   const phone = startHeadlessProcess(app);

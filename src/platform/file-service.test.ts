@@ -15,7 +15,7 @@ function launchApp() {
   return { system, files };
 }
 
-test('returns the picked file as a FormData part', async () => {
+it('returns the picked file as a FormData part', async () => {
   expect(await launchApp().files.pickSpreadsheet()).toEqual({
     name: 'route.csv',
     sizeBytes: 120,
@@ -27,7 +27,7 @@ test('returns the picked file as a FormData part', async () => {
   });
 });
 
-test('gives a content type to a file that has none', async () => {
+it('gives a content type to a file that has none', async () => {
   const { system, files } = launchApp();
   system.pickedFile.type = null;
   expect((await files.pickSpreadsheet())?.formDataValue.type).toBe(
@@ -35,37 +35,37 @@ test('gives a content type to a file that has none', async () => {
   );
 });
 
-test('a cancelled pick resolves to null', async () => {
+it('a cancelled pick resolves to null', async () => {
   const { system, files } = launchApp();
   system.dialogErrorCode = 'OPERATION_CANCELED';
   expect(await files.pickSpreadsheet()).toBeNull();
 });
 
-test('any other picker error rejects', async () => {
+it('any other picker error rejects', async () => {
   const { system, files } = launchApp();
   system.dialogErrorCode = 'NULL_PRESENTER';
   await expect(files.pickSpreadsheet()).rejects.toThrow('NULL_PRESENTER');
 });
 
-test('saves binary content unchanged', async () => {
+it('saves binary content unchanged', async () => {
   const { system, files } = launchApp();
   expect(await files.saveFile(OUTPUT_FILE)).toBe(true);
   expect(system.savedContent).toEqual(Buffer.from(BYTES));
 });
 
-test('a cancelled save resolves to false', async () => {
+it('a cancelled save resolves to false', async () => {
   const { system, files } = launchApp();
   system.dialogErrorCode = 'OPERATION_CANCELED';
   expect(await files.saveFile(OUTPUT_FILE)).toBe(false);
 });
 
-test('rejects when the result reports a write error', async () => {
+it('rejects when the result reports a write error', async () => {
   const { system, files } = launchApp();
   system.writeError = 'No space left on device';
   await expect(files.saveFile(OUTPUT_FILE)).rejects.toThrow('No space left');
 });
 
-test.each([null, 'OPERATION_CANCELED', 'NULL_PRESENTER'])(
+it.each([null, 'OPERATION_CANCELED', 'NULL_PRESENTER'])(
   'deletes the temporary file when the dialog error is %s',
   async dialogErrorCode => {
     const { system, files } = launchApp();

@@ -15,7 +15,7 @@ function launchApp(os: OperatingSystem, launchUrl: string | null = null) {
   return { system, links, onOpen: jest.fn() };
 }
 
-test('delivers the launch URL once', async () => {
+it('delivers the launch URL once', async () => {
   const { links, onOpen } = launchApp('ios', LINK);
   links.onOpen(onOpen);
   links.onOpen(onOpen);
@@ -23,7 +23,7 @@ test('delivers the launch URL once', async () => {
   expect(onOpen.mock.calls).toEqual([[LINK]]);
 });
 
-test('keeps the launch URL when the first listener unsubscribes at once', async () => {
+it('keeps the launch URL when the first listener unsubscribes at once', async () => {
   const { links, onOpen } = launchApp('ios', LINK);
   const unsubscribe = links.onOpen(jest.fn());
   unsubscribe();
@@ -32,7 +32,7 @@ test('keeps the launch URL when the first listener unsubscribes at once', async 
   expect(onOpen.mock.calls).toEqual([[LINK]]);
 });
 
-test('delivers the launch URL of a later Android activity', async () => {
+it('delivers the launch URL of a later Android activity', async () => {
   const { system, links, onOpen } = launchApp('android');
   const unsubscribe = links.onOpen(jest.fn());
   await flushPromises();
@@ -43,14 +43,14 @@ test('delivers the launch URL of a later Android activity', async () => {
   expect(onOpen.mock.calls).toEqual([[LINK]]);
 });
 
-test('delivers a URL opened while the app runs', () => {
+it('delivers a URL opened while the app runs', () => {
   const { system, links, onOpen } = launchApp('ios');
   links.onOpen(onOpen);
   system.addEventListener.mock.calls[0]![1]({ url: LINK });
   expect(onOpen.mock.calls).toEqual([[LINK]]);
 });
 
-test.each([
+it.each([
   ['ios', 'https://maps.apple.com/?daddr=51.477900,-0.000000&dirflg=d'],
   ['android', 'geo:51.477900,-0.000000?q=51.477900,-0.000000'],
 ] as const)('opens directions on %s in decimal notation', async (os, url) => {
@@ -59,7 +59,7 @@ test.each([
   expect(system.openURL).toHaveBeenCalledWith(url);
 });
 
-test('rejects when no map app is installed', async () => {
+it('rejects when no map app is installed', async () => {
   const { system, links } = launchApp('android');
   system.openURL.mockRejectedValue(new Error('No Activity found'));
   await expect(links.openDirections(DESTINATION)).rejects.toThrow();

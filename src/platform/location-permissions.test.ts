@@ -24,11 +24,11 @@ function launchApp(os: OperatingSystem) {
 }
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
-  test('is notAsked before the first request', async () => {
+  it('is notAsked before the first request', async () => {
     expect(await launchApp(os).getPermission()).toBe('notAsked');
   });
 
-  test('is foreground and precise after the first grant', async () => {
+  it('is foreground and precise after the first grant', async () => {
     const { permissions, system } = launchApp(os);
     system.answer = 'foreground';
     await permissions.requestForegroundPermission();
@@ -39,21 +39,21 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     });
   });
 
-  test('is background after the upgrade', async () => {
+  it('is background after the upgrade', async () => {
     const { permissions, system, getPermission } = launchApp(os);
     Object.assign(system, { grant: 'foreground', answer: 'background' });
     await permissions.requestBackgroundPermission(RATIONALE);
     expect(await getPermission()).toBe('background');
   });
 
-  test('reports that the location switch is off', async () => {
+  it('reports that the location switch is off', async () => {
     const { permissions, library } = launchApp(os);
     library.providerState.enabled = false;
     expect((await permissions.getStatus()).isEnabled).toBe(false);
   });
 });
 
-test.each([
+it.each([
   ['ios', 1, 'blocked'],
   ['android', 1, 'denied'],
   ['android', 2, 'blocked'],
@@ -65,7 +65,7 @@ test.each([
   expect(await getPermission()).toBe(expected);
 });
 
-test('an expired one-time grant on Android is not reported as blocked', async () => {
+it('an expired one-time grant on Android is not reported as blocked', async () => {
   const { permissions, system, getPermission } = launchApp('android');
   system.refusalCount = 2;
   await permissions.requestForegroundPermission();
@@ -75,19 +75,19 @@ test('an expired one-time grant on Android is not reported as blocked', async ()
   expect(await getPermission()).toBe('notAsked');
 });
 
-test('one grant includes the background on Android 9', async () => {
+it('one grant includes the background on Android 9', async () => {
   const { system, getPermission } = launchApp('android');
   Object.assign(system, { androidApiLevel: 28, grant: 'foreground' });
   expect(await getPermission()).toBe('background');
 });
 
-test('detects approximate location on Android from the permission', async () => {
+it('detects approximate location on Android from the permission', async () => {
   const { permissions, system } = launchApp('android');
   system.grant = 'approximate';
   expect((await permissions.getStatus()).isPrecise).toBe(false);
 });
 
-test('detects approximate location on iOS from the provider state', async () => {
+it('detects approximate location on iOS from the provider state', async () => {
   const { permissions, library } = launchApp('ios');
   library.providerState.accuracyAuthorization = 1;
   expect((await permissions.getStatus()).isPrecise).toBe(false);

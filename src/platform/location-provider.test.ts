@@ -54,7 +54,7 @@ async function relaunchInBackground(os: OperatingSystem) {
 afterEach(flushPromises);
 
 describe('fixes', () => {
-  test('converts meters to feet and seconds to milliseconds', async () => {
+  it('converts meters to feet and seconds to milliseconds', async () => {
     const { library, onFix } = await startTracking('ios');
     await library.recordLocation(
       createLocation({ accuracyMeters: 30.48, ageSeconds: 1.5 }),
@@ -64,37 +64,37 @@ describe('fixes', () => {
     ]);
   });
 
-  test('delivers a fix with 300 m accuracy', async () => {
+  it('delivers a fix with 300 m accuracy', async () => {
     const { library, onFix } = await startTracking('ios');
     await library.recordLocation(createLocation({ accuracyMeters: 300 }));
     expect(onFix).toHaveBeenCalledTimes(1);
   });
 
-  test('skips intermediate samples', async () => {
+  it('skips intermediate samples', async () => {
     const { library, onFix } = await startTracking('ios');
     await library.recordLocation(createLocation({ sample: true }));
     expect(onFix).not.toHaveBeenCalled();
   });
 
-  test('does not deliver a location error as a fix', async () => {
+  it('does not deliver a location error as a fix', async () => {
     const { library, onFix } = await startTracking('android');
     await library.emit('location', { error: 408 });
     expect(onFix).not.toHaveBeenCalled();
   });
 
-  test('delivers a foreground fix once although two events carry it', async () => {
+  it('delivers a foreground fix once although two events carry it', async () => {
     const { provider, library, onFix } = await launchApp('ios');
     await provider.startForegroundTracking();
     await library.recordLocation();
     expect(onFix).toHaveBeenCalledTimes(1);
   });
 
-  test('getCurrentFix resolves to a recent location', async () => {
+  it('getCurrentFix resolves to a recent location', async () => {
     const { provider } = await launchApp('ios');
     expect(await provider.getCurrentFix()).toMatchObject({ lat: 42.37 });
   });
 
-  test('getCurrentFix rejects a 5-minute-old location', async () => {
+  it('getCurrentFix rejects a 5-minute-old location', async () => {
     const { provider, library } = await launchApp('ios');
     library.currentLocation = createLocation({ ageSeconds: 300 });
     await expect(provider.getCurrentFix()).rejects.toThrow('Fix age');
@@ -102,34 +102,34 @@ describe('fixes', () => {
 });
 
 describe('tracking modes', () => {
-  test('concurrent foreground starts create one watch', async () => {
+  it('concurrent foreground starts create one watch', async () => {
     const { provider, library } = await launchApp('ios');
     provider.startForegroundTracking();
     await provider.startForegroundTracking();
     expect(library.watchCount).toBe(1);
   });
 
-  test('a stop during a pending start leaves no watch', async () => {
+  it('a stop during a pending start leaves no watch', async () => {
     const { provider, library } = await launchApp('ios');
     provider.startForegroundTracking();
     await provider.stopTracking();
     expect(library.watchCount).toBe(0);
   });
 
-  test('background tracking removes the foreground watch', async () => {
+  it('background tracking removes the foreground watch', async () => {
     const { provider, library } = await launchApp('ios');
     await provider.startForegroundTracking();
     await provider.startBackgroundTracking(OPTIONS);
     expect(library.watchCount).toBe(0);
   });
 
-  test('foreground tracking stops the background service', async () => {
+  it('foreground tracking stops the background service', async () => {
     const { provider, library } = await startTracking('ios');
     await provider.startForegroundTracking();
     expect(library.sdk.enabled).toBe(false);
   });
 
-  test('foreground tracking cannot trigger the Always prompt', async () => {
+  it('foreground tracking cannot trigger the Always prompt', async () => {
     const { provider, library } = await startTracking('ios');
     await provider.startForegroundTracking();
     expect(library.sdk.config.geolocation?.locationAuthorizationRequest).toBe(
@@ -137,7 +137,7 @@ describe('tracking modes', () => {
     );
   });
 
-  test('a failed start does not block the next mode', async () => {
+  it('a failed start does not block the next mode', async () => {
     const { provider, library } = await launchApp('android');
     library.startError = new Error('Permission denied');
     await expect(provider.startBackgroundTracking(OPTIONS)).rejects.toThrow();
@@ -145,7 +145,7 @@ describe('tracking modes', () => {
     expect(library.watchCount).toBe(1);
   });
 
-  test('a repeated start updates the notification text', async () => {
+  it('a repeated start updates the notification text', async () => {
     const { provider, library } = await startTracking('android');
     const serviceNotification = { title: 'Alertas', message: 'Activadas' };
     await provider.startBackgroundTracking({ ...OPTIONS, serviceNotification });
@@ -154,21 +154,21 @@ describe('tracking modes', () => {
 });
 
 describe('end of background tracking', () => {
-  test('reports the timeout', async () => {
+  it('reports the timeout', async () => {
     const { library, onEnd } = await startTracking('ios');
     await library.reachTimeout();
     await flushPromises();
     expect(onEnd).toHaveBeenCalledTimes(1);
   });
 
-  test('does not report a requested stop', async () => {
+  it('does not report a requested stop', async () => {
     const { provider, onEnd } = await startTracking('ios');
     await provider.stopTracking();
     await flushPromises();
     expect(onEnd).not.toHaveBeenCalled();
   });
 
-  test('does not report a stop whose event follows the next start', async () => {
+  it('does not report a stop whose event follows the next start', async () => {
     const { provider, onEnd } = await startTracking('ios');
     await provider.stopTracking();
     await provider.startBackgroundTracking(OPTIONS);
@@ -176,7 +176,7 @@ describe('end of background tracking', () => {
     expect(onEnd).not.toHaveBeenCalled();
   });
 
-  test('a headless listener can await stopTracking after the timeout', async () => {
+  it('a headless listener can await stopTracking after the timeout', async () => {
     const { provider, library } = await relaunchInBackground('android');
     const onStopped = jest.fn();
     provider.onBackgroundTrackingEnd(() =>
@@ -188,13 +188,13 @@ describe('end of background tracking', () => {
 });
 
 describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
-  test('delivers fixes without a call to start', async () => {
+  it('delivers fixes without a call to start', async () => {
     const { library, onFix } = await relaunchInBackground(os);
     await library.recordLocation();
     expect(onFix).toHaveBeenCalledTimes(1);
   });
 
-  test('keeps the original timeout when tracking is requested again', async () => {
+  it('keeps the original timeout when tracking is requested again', async () => {
     const { provider, library } = await relaunchInBackground(os);
     await provider.startBackgroundTracking({ ...OPTIONS, timeoutMinutes: 30 });
     expect(library.sdk).toMatchObject({
@@ -203,7 +203,7 @@ describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
     });
   });
 
-  test('turns GPS on again when the library is stationary', async () => {
+  it('turns GPS on again when the library is stationary', async () => {
     const { provider, library } = await relaunchInBackground(os);
     library.sdk.isMoving = false;
     await provider.startBackgroundTracking(OPTIONS);
@@ -212,7 +212,7 @@ describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
 });
 
 describe('Android without an activity', () => {
-  test('the headless task waits for the fix listener', async () => {
+  it('the headless task waits for the fix listener', async () => {
     const { provider, library } = await relaunchInBackground('android');
     const onFinished = jest.fn();
     provider.onFix(() => flushPromises().then(onFinished));
@@ -220,7 +220,7 @@ describe('Android without an activity', () => {
     expect(onFinished).toHaveBeenCalledTimes(1);
   });
 
-  test('an activity opened in a headless process receives fixes', async () => {
+  it('an activity opened in a headless process receives fixes', async () => {
     const { provider, library, onFix } = await relaunchInBackground('android');
     await provider.startBackgroundTracking(OPTIONS);
     library.createActivity();
@@ -229,7 +229,7 @@ describe('Android without an activity', () => {
     expect(onFix).toHaveBeenCalledTimes(1);
   });
 
-  test('a recreated activity receives fixes', async () => {
+  it('a recreated activity receives fixes', async () => {
     const { library, onFix } = await startTracking('android');
     library.destroyActivity();
     library.createActivity();
@@ -238,7 +238,7 @@ describe('Android without an activity', () => {
     expect(onFix).toHaveBeenCalledTimes(1);
   });
 
-  test('reports a provider change', async () => {
+  it('reports a provider change', async () => {
     const { provider, library } = await relaunchInBackground('android');
     const onStatusChange = jest.fn();
     provider.onStatusChange(onStatusChange);

@@ -26,7 +26,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test.each([
+it.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false, isInternetReachable: false }, false],
@@ -35,12 +35,12 @@ test.each([
   expect(onChange).toHaveBeenLastCalledWith(expected);
 });
 
-test('is online while the reachability check is pending', async () => {
+it('is online while the reachability check is pending', async () => {
   const onChange = await launchApp('ios', { isConnected: true });
   expect(onChange).toHaveBeenLastCalledWith(true);
 });
 
-test('checks reachability against the API', async () => {
+it('checks reachability against the API', async () => {
   await launchApp('ios', { isConnected: true });
   const urls = jest.mocked(fetch).mock.calls.map(([url]) => url);
   expect(new Set(urls)).toEqual(new Set(['https://api.example.com/health']));

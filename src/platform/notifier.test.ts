@@ -23,11 +23,11 @@ function launchApp(os: OperatingSystem, storedValues = new Map()) {
 }
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
-  test('permission is notAsked before the first request', async () => {
+  it('permission is notAsked before the first request', async () => {
     expect(await launchApp(os).notifier.getPermission()).toBe('notAsked');
   });
 
-  test.each([
+  it.each([
     [true, 'granted'],
     [false, 'denied'],
   ])('the answer %s gives %s', async (answer, expected) => {
@@ -36,7 +36,7 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     expect(await notifier.requestPermission()).toBe(expected);
   });
 
-  test('a press delivers the address id of the notification', async () => {
+  it('a press delivers the address id of the notification', async () => {
     const { system, notifier, onPress } = launchApp(os);
     notifier.onPress(onPress);
     await notifier.notify('Maple Court', '#4821', OPTIONS);
@@ -44,7 +44,7 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     expect(onPress.mock.calls).toEqual([['maple']]);
   });
 
-  test('a press without an address id is ignored', async () => {
+  it('a press without an address id is ignored', async () => {
     const { system, notifier, onPress } = launchApp(os);
     notifier.onPress(onPress);
     await notifier.notify('Alerts are off', '', { channelName: 'Stop alerts' });
@@ -52,7 +52,7 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     expect(onPress).not.toHaveBeenCalled();
   });
 
-  test('a press before any listener reaches only the first listener', async () => {
+  it('a press before any listener reaches only the first listener', async () => {
     const { system, notifier, onPress } = launchApp(os);
     await system.press(NOTIFICATION);
     const unsubscribe = notifier.onPress(onPress);
@@ -63,7 +63,7 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
 });
 
 describe('on Android only', () => {
-  test('a refusal is remembered after a restart', async () => {
+  it('a refusal is remembered after a restart', async () => {
     const { system, notifier, storedValues } = launchApp('android');
     system.allowsNotifications = false;
     await notifier.requestPermission();
@@ -71,13 +71,13 @@ describe('on Android only', () => {
     expect(await restartedApp.notifier.getPermission()).toBe('denied');
   });
 
-  test('a blocked channel counts as denied', async () => {
+  it('a blocked channel counts as denied', async () => {
     const { system, notifier } = launchApp('android');
     system.isChannelBlocked = true;
     expect(await notifier.requestPermission()).toBe('denied');
   });
 
-  test('creates an audible high-importance channel', async () => {
+  it('creates an audible high-importance channel', async () => {
     const { system, notifier } = launchApp('android');
     await notifier.notify('Maple Court', '#4821', OPTIONS);
     expect([...system.channels.values()]).toMatchObject([
@@ -85,13 +85,13 @@ describe('on Android only', () => {
     ]);
   });
 
-  test('keeps the code private on the lock screen', async () => {
+  it('keeps the code private on the lock screen', async () => {
     const { system, notifier } = launchApp('android');
     await notifier.notify('Maple Court', '#4821', OPTIONS);
     expect(system.displayed[0]?.android?.visibility).toBe(0);
   });
 
-  test('escapes text that Notifee would parse as HTML', async () => {
+  it('escapes text that Notifee would parse as HTML', async () => {
     const { system, notifier } = launchApp('android');
     await notifier.notify('A&B', '<b>12\n34', OPTIONS);
     expect(system.displayed).toMatchObject([
@@ -99,7 +99,7 @@ describe('on Android only', () => {
     ]);
   });
 
-  test('delivers the notification that launched the app', async () => {
+  it('delivers the notification that launched the app', async () => {
     const { system, notifier, onPress } = launchApp('android');
     system.initialNotification = NOTIFICATION;
     notifier.onPress(onPress);
@@ -107,7 +107,7 @@ describe('on Android only', () => {
     expect(onPress.mock.calls).toEqual([['maple']]);
   });
 
-  test('delivers a press once when a headless event reports it too', async () => {
+  it('delivers a press once when a headless event reports it too', async () => {
     const { phone, system, notifier, onPress } = launchApp('android');
     phone.setAppState('background');
     system.initialNotification = NOTIFICATION;
@@ -118,7 +118,7 @@ describe('on Android only', () => {
   });
 });
 
-test('iOS receives unescaped text as a time-sensitive notification', async () => {
+it('iOS receives unescaped text as a time-sensitive notification', async () => {
   const { system, notifier } = launchApp('ios');
   await notifier.notify('A&B', '<12>', OPTIONS);
   expect(system.displayed).toMatchObject([

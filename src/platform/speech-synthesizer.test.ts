@@ -24,33 +24,33 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
 afterEach(() => jest.useRealTimers());
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
-  test('speaks in the given language and ducks other audio', async () => {
+  it('speaks in the given language and ducks other audio', async () => {
     const { engine } = await startSpeaking(os);
     expect(engine.utterances).toEqual([
       { text: 'Llegaste', language: 'es-MX', isDucking: true },
     ]);
   });
 
-  test('resolves when the utterance finishes', async () => {
+  it('resolves when the utterance finishes', async () => {
     const { engine, result } = await startSpeaking(os);
     engine.endUtterance('tts-finish');
     await expect(result).resolves.toBeUndefined();
   });
 
-  test('stays pending when another utterance finishes', async () => {
+  it('stays pending when another utterance finishes', async () => {
     const { engine, result } = await startSpeaking(os);
     engine.endUtterance('tts-finish', 99);
     const timeout = flushPromises().then(() => 'pending');
     expect(await Promise.race([result, timeout])).toBe('pending');
   });
 
-  test('stop resolves the pending utterance', async () => {
+  it('stop resolves the pending utterance', async () => {
     const { speech, result } = await startSpeaking(os);
     await speech.stop();
     await expect(result).resolves.toBeUndefined();
   });
 
-  test('removes its listeners after the utterance', async () => {
+  it('removes its listeners after the utterance', async () => {
     const { engine, result } = await startSpeaking(os);
     engine.endUtterance('tts-finish');
     await result;
@@ -58,13 +58,13 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
   });
 });
 
-test('rejects when the Android engine reports an error', async () => {
+it('rejects when the Android engine reports an error', async () => {
   const { engine, result } = await startSpeaking('android');
   engine.endUtterance('tts-error');
   await expect(result).rejects.toThrow('tts-error');
 });
 
-test.each([
+it.each([
   ['no_engine', { hasEngine: false }],
   ['lang_missing_data', { installedLanguages: ['en-US'] }],
   ['audio_focus_refused', { hasAudioFocus: false }],
@@ -74,18 +74,18 @@ test.each([
   await expect(speech.speak('Llegaste', 'es')).rejects.toThrow(code);
 });
 
-test('rejects when no end event arrives within a minute', async () => {
+it('rejects when no end event arrives within a minute', async () => {
   const { result } = await startSpeaking('ios');
   jest.advanceTimersByTime(60_000);
   await expect(result).rejects.toThrow('No end event');
 });
 
-test('uses the audio category that plays on a locked iPhone', async () => {
+it('uses the audio category that plays on a locked iPhone', async () => {
   const { engine } = await startSpeaking('ios');
   expect(engine.silentSwitchBehavior).toBe('ignore');
 });
 
-test.each([
+it.each([
   ['silent', 0, true],
   ['vibrate', 1, true],
   ['normal', 2, false],
@@ -95,7 +95,7 @@ test.each([
   expect(await speech.isSilenced()).toBe(expected);
 });
 
-test.each([true, false])(
+it.each([true, false])(
   'an iPhone whose switch last reported %s has that silenced state',
   async isMuted => {
     const { speech, engine } = launchApp('ios');

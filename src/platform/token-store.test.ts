@@ -31,21 +31,21 @@ function launchApp() {
   return { keychain, tokenStore };
 }
 
-test('reads the token while the phone is locked', async () => {
+it('reads the token while the phone is locked', async () => {
   const { keychain, tokenStore } = launchApp();
   await tokenStore.setToken('secret');
   keychain.isLocked = true;
   expect(await tokenStore.getToken()).toBe('secret');
 });
 
-test('resolves to null after the token is cleared', async () => {
+it('resolves to null after the token is cleared', async () => {
   const { tokenStore } = launchApp();
   await tokenStore.setToken('secret');
   await tokenStore.clearToken();
   expect(await tokenStore.getToken()).toBeNull();
 });
 
-test('rejects on a read error', async () => {
+it('rejects on a read error', async () => {
   const { keychain, tokenStore } = launchApp();
   keychain.isAvailable = false;
   await expect(tokenStore.getToken()).rejects.toThrow();

@@ -12,7 +12,7 @@ TEXTS: dict[Language, dict[str, str]] = {
         "footer": "If you didn't ask for this e-mail, you can ignore it. Don't forward it.",
     },
     "es": {
-        "default_display_name": "Conductor",
+        "default_display_name": "Repartidor",
         "subject": "Tu enlace para entrar en GateCue",
         "heading": "Inicia sesión en GateCue",
         "introduction": "Abre este enlace en el teléfono donde usas GateCue.",

@@ -9,7 +9,6 @@ export type AddressWrite = Schemas['AddressWrite'];
 export type AuthResponse = Schemas['AuthResponse'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorResponse = Schemas['ErrorResponse'];
-export type ExtraCode = Schemas['ExtraCode'];
 export type GeocodeCandidate = Schemas['GeocodeCandidate'];
 export type ImportJob = Schemas['ImportJob'];
 export type ImportRow = Schemas['ImportRow'];

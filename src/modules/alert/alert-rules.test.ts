@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { buildAddressFields } from '../../../test/builders';
+import { advanceMinutes } from '../../../test/clock';
 import {
   createMonitoringRuntime,
   driveThrough,
@@ -7,11 +7,7 @@ import {
   getOffsetPosition,
 } from '../../../test/driving';
 import { createTestRuntime } from '../../../test/test-runtime';
-import {
-  FEET_PER_MILE,
-  getDistanceFt,
-  METERS_PER_FOOT,
-} from '../../shared/geo';
+import { METERS_PER_FOOT } from '../../shared/geo';
 import { deleteAddresses, saveAddress } from '../address/store/address.thunk';
 import { updateSettings } from '../settings/store/settings.thunk';
 import { selectAlertStates } from './store/alert.selector';
@@ -20,14 +16,9 @@ const APPROACH = 'Approaching Maple Court';
 const ARRIVAL = 'Arrived at Maple Court';
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
-
-function advanceMinutes(minutes: number) {
-  jest.setSystemTime(Date.now() + minutes * 60_000);
-}
 
 describe('thresholds', () => {
-  test('fires one approach alert when the distance reaches 500 ft', async () => {
+  it('fires one approach alert when the distance reaches 500 ft', async () => {
     const app = await createMonitoringRuntime([{ alertDistanceFt: 528 }]);
 
     await driveThrough(app, [1056, 800, 530, 500, 400, 300]);
@@ -37,7 +28,7 @@ describe('thresholds', () => {
     ]);
   });
 
-  test('fires the arrival alert at 90 ft when accuracy is 30 ft', async () => {
+  it('fires the arrival alert at 90 ft when accuracy is 30 ft', async () => {
     const app = await createMonitoringRuntime();
 
     await driveThrough(app, [500, 110, 90, 20], 30);
@@ -45,7 +36,7 @@ describe('thresholds', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH, ARRIVAL]);
   });
 
-  test('suppresses the arrival alert when accuracy is 200 ft', async () => {
+  it('suppresses the arrival alert when accuracy is 200 ft', async () => {
     const app = await createMonitoringRuntime();
 
     await driveThrough(app, [500, 90], 200);
@@ -53,7 +44,7 @@ describe('thresholds', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test('fires the suppressed arrival alert when accuracy recovers', async () => {
+  it('fires the suppressed arrival alert when accuracy recovers', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [90], 200);
 
@@ -62,7 +53,7 @@ describe('thresholds', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH, ARRIVAL]);
   });
 
-  test('fires only the arrival alert when one fix crosses both thresholds', async () => {
+  it('fires only the arrival alert when one fix crosses both thresholds', async () => {
     const app = await createMonitoringRuntime();
 
     await driveThrough(app, [1056, 90]);
@@ -70,7 +61,7 @@ describe('thresholds', () => {
     expect(getNotificationTitles(app)).toEqual([ARRIVAL]);
   });
 
-  test('prefers the alert distance of an address to the default', async () => {
+  it('prefers the alert distance of an address to the default', async () => {
     const app = await createMonitoringRuntime([
       { label: 'Default' },
       { label: 'Override', alertDistanceFt: 100 },
@@ -82,7 +73,7 @@ describe('thresholds', () => {
     expect(getNotificationTitles(app)).toEqual(['Approaching Default']);
   });
 
-  test('fires no alert for an address whose alerts are off', async () => {
+  it('fires no alert for an address whose alerts are off', async () => {
     const app = await createMonitoringRuntime([{ alertEnabled: false }]);
 
     await driveThrough(app, [500, 90]);
@@ -92,7 +83,7 @@ describe('thresholds', () => {
 });
 
 describe('cooldown', () => {
-  test('fires no second alert on re-entry within 5 minutes', async () => {
+  it('fires no second alert on re-entry within 5 minutes', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [500, 90, 1056]);
 
@@ -102,7 +93,7 @@ describe('cooldown', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH, ARRIVAL]);
   });
 
-  test('fires again on re-entry after 10 minutes', async () => {
+  it('fires again on re-entry after 10 minutes', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [500, 640]);
 
@@ -112,7 +103,7 @@ describe('cooldown', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH, APPROACH]);
   });
 
-  test('starts the approach cooldown with an arrival that skips the approach', async () => {
+  it('starts the approach cooldown with an arrival that skips the approach', async () => {
     const app = await createMonitoringRuntime();
 
     await driveThrough(app, [90, 1056, 500]);
@@ -120,7 +111,7 @@ describe('cooldown', () => {
     expect(getNotificationTitles(app)).toEqual([ARRIVAL]);
   });
 
-  test('does not fire a suppressed alert when its cooldown ends', async () => {
+  it('does not fire a suppressed alert when its cooldown ends', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [500, 1056, 500]);
 
@@ -130,7 +121,7 @@ describe('cooldown', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test.each([
+  it.each([
     [5, [APPROACH]],
     [11, [APPROACH, APPROACH]],
   ])(
@@ -150,7 +141,7 @@ describe('cooldown', () => {
 });
 
 describe('GPS noise', () => {
-  test('fires one alert while the distance alternates between 500 and 560 ft for 15 minutes', async () => {
+  it('fires one alert while the distance alternates between 500 and 560 ft for 15 minutes', async () => {
     const app = await createMonitoringRuntime();
 
     for (let minute = 0; minute <= 15; minute += 1) {
@@ -161,7 +152,7 @@ describe('GPS noise', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test.each([
+  it.each([
     { distanceFt: 9000, accuracyFt: 5000 / METERS_PER_FOOT },
     { distanceFt: 1500, accuracyFt: 1000 },
   ])(
@@ -180,7 +171,7 @@ describe('GPS noise', () => {
     },
   );
 
-  test('resets on an inaccurate fix whose whole error circle is out of range', async () => {
+  it('resets on an inaccurate fix whose whole error circle is out of range', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [500]);
     await driveThrough(app, [1640], 1000);
@@ -191,7 +182,7 @@ describe('GPS noise', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH, APPROACH]);
   });
 
-  test.each([
+  it.each([
     ['is 5 minutes old', { ageMs: 5 * 60_000 }],
     ['is less accurate than 0.5 mile', { accuracyFt: 2641 }],
     ['has a negative accuracy', { accuracyFt: -1 }],
@@ -210,7 +201,7 @@ describe('GPS noise', () => {
 describe('address changes', () => {
   const fields = buildAddressFields();
 
-  test('fires no alert for an address saved within 100 ft of the driver', async () => {
+  it('fires no alert for an address saved within 100 ft of the driver', async () => {
     const app = await createMonitoringRuntime([]);
     await driveThrough(app, [40]);
 
@@ -220,7 +211,7 @@ describe('address changes', () => {
     expect(getNotificationTitles(app)).toEqual([]);
   });
 
-  test('fires on the first return to an address that was saved on site', async () => {
+  it('fires on the first return to an address that was saved on site', async () => {
     const app = await createMonitoringRuntime([]);
     await driveThrough(app, [40]);
     await app.store.dispatch(saveAddress({ fields }));
@@ -230,7 +221,7 @@ describe('address changes', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test.each([
+  it.each([
     [40, []],
     [500, [APPROACH]],
   ])(
@@ -249,7 +240,7 @@ describe('address changes', () => {
     },
   );
 
-  test('monitors a new address from the next fix', async () => {
+  it('monitors a new address from the next fix', async () => {
     const app = await createMonitoringRuntime([]);
     await driveThrough(app, [500]);
 
@@ -259,7 +250,7 @@ describe('address changes', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test('discards the state of a deleted address after its cooldown', async () => {
+  it('discards the state of a deleted address after its cooldown', async () => {
     const app = await createMonitoringRuntime();
     await driveThrough(app, [500]);
     await app.store.dispatch(deleteAddresses(app.addressIds));
@@ -268,82 +259,5 @@ describe('address changes', () => {
     await driveThrough(app, [90]);
 
     expect(selectAlertStates(app.store.getState())).toEqual({});
-  });
-});
-
-describe('monitored set', () => {
-  function buildStopsInLine(count: number, spacingFt: number) {
-    return Array.from({ length: count }, (_, index) => ({
-      label: String(index),
-      ...getOffsetPosition(index * spacingFt),
-    }));
-  }
-
-  test('fires the arrival alert of all 180 stops inside half a mile', async () => {
-    const stops = buildStopsInLine(180, FEET_PER_MILE / 2 / 180);
-    const app = await createMonitoringRuntime(stops);
-    const route = Array.from({ length: 90 }, (_, index) => index * 44 - 1000);
-
-    await driveThrough(app, route);
-
-    expect(
-      getNotificationTitles(app).filter(title => title.startsWith('Arrived')),
-    ).toEqual(stops.map(({ label }) => `Arrived at ${label}`));
-  });
-
-  test('monitors only the nearest 100 stops', async () => {
-    const stops = buildStopsInLine(120, 1);
-    const app = await createMonitoringRuntime(stops);
-
-    await driveThrough(app, [-200]);
-
-    expect(getNotificationTitles(app)).toEqual(
-      stops.slice(0, 100).map(({ label }) => `Approaching ${label}`),
-    );
-  });
-
-  test('keeps the set while a parked driver receives an inaccurate fix', async () => {
-    const app = await createMonitoringRuntime(buildStopsInLine(150, 10));
-    await driveThrough(app, [0]);
-    await driveThrough(app, [1400], 1500);
-    app.services.notifier.notifications = [];
-
-    advanceMinutes(11);
-    await driveThrough(app, [0]);
-
-    expect(getNotificationTitles(app)).toEqual([]);
-  });
-
-  test('fires each approach on the first fix in range, for any layout of 300 stops', async () => {
-    const positions = fc.array(
-      fc
-        .tuple(
-          fc.integer({ min: 0, max: 9000 }),
-          fc.integer({ min: 110, max: 2000 }),
-        )
-        .map(([northFt, eastFt]) => getOffsetPosition(northFt, eastFt)),
-      { minLength: 300, maxLength: 300 },
-    );
-    const route = Array.from({ length: 100 }, (_, index) => index * 90);
-
-    const property = fc.asyncProperty(fc.noBias(positions), async stops => {
-      const app = await createMonitoringRuntime(stops);
-      const firedIds = new Set<string | undefined>();
-      const expectedIds = new Set<string | undefined>();
-      for (const northFt of route) {
-        await driveThrough(app, [northFt]);
-        app.services.notifier.notifications.forEach(({ addressId }) =>
-          firedIds.add(addressId),
-        );
-        stops.forEach((stop, index) => {
-          if (getDistanceFt(getOffsetPosition(northFt), stop) <= 528) {
-            expectedIds.add(app.addressIds[index]);
-          }
-        });
-        expect(firedIds).toEqual(expectedIds);
-      }
-    });
-
-    await fc.assert(property, { seed: 1, numRuns: 3, endOnFailure: true });
   });
 });

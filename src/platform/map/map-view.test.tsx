@@ -41,31 +41,31 @@ function createMap(props: Partial<MapViewProps>, theme = themes.light) {
 const getMap = () => screen.UNSAFE_getByType(MapView);
 const getMarker = () => screen.UNSAFE_getByType(Marker);
 
-test('draws the circle in meters', () => {
+it('draws the circle in meters', () => {
   render(createMap({ circle: { center: REGION, radiusFt: 100 } }));
   expect(screen.UNSAFE_getByType(Circle).props.radius).toBeCloseTo(30.48);
 });
 
-test('shows the count of a cluster', () => {
+it('shows the count of a cluster', () => {
   render(createMap({ markers: [{ ...PIN, kind: 'cluster', count: 12 }] }));
   expect(screen.getByText('12')).toBeTruthy();
 });
 
-test('reports the id of a pressed marker', () => {
+it('reports the id of a pressed marker', () => {
   const onMarkerPress = jest.fn();
   render(createMap({ onMarkerPress }));
   fireEvent.press(screen.getByRole('button', { name: 'Maple Court' }));
   expect(onMarkerPress).toHaveBeenCalledWith('maple');
 });
 
-test('reports the coordinates of a press on the map', () => {
+it('reports the coordinates of a press on the map', () => {
   const onPress = jest.fn();
   render(createMap({ onPress }));
   getMap().props.onPress({ nativeEvent: { coordinate } });
   expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });
 
-test('ignores a marker press that bubbles to the map', () => {
+it('ignores a marker press that bubbles to the map', () => {
   const onPress = jest.fn();
   render(createMap({ onPress }));
   getMap().props.onPress({
@@ -74,21 +74,21 @@ test('ignores a marker press that bubbles to the map', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('reports the end of a drag', () => {
+it('reports the end of a drag', () => {
   const onMarkerDragEnd = jest.fn();
   render(createMap({ onMarkerDragEnd }));
   fireEvent(getMarker(), 'dragEnd', { nativeEvent: { coordinate } });
   expect(onMarkerDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });
 
-test('replaces a marker when it is selected, so Android draws it again', () => {
+it('replaces a marker when it is selected, so Android draws it again', () => {
   render(createMap({}));
   const unselectedMarker = getMarker().instance;
   screen.rerender(createMap({ markers: [{ ...PIN, isSelected: true }] }));
   expect(getMarker().instance === unselectedMarker).toBe(false);
 });
 
-test('applies a move that precedes the native map', () => {
+it('applies a move that precedes the native map', () => {
   const ref = createRef<MapViewHandle>();
   render(createMap({ ref }));
   act(() => ref.current?.moveToRegion(REGION));
@@ -96,7 +96,7 @@ test('applies a move that precedes the native map', () => {
   expect(nativeMap.region).toEqual(NATIVE_REGION);
 });
 
-test('moves a loaded map', () => {
+it('moves a loaded map', () => {
   const ref = createRef<MapViewHandle>();
   render(createMap({ ref }));
   act(nativeMap.finishLoading);
@@ -104,13 +104,13 @@ test('moves a loaded map', () => {
   expect(nativeMap.region).toEqual(NATIVE_REGION);
 });
 
-test('applies the dark style to a mounted map', () => {
+it('applies the dark style to a mounted map', () => {
   render(createMap({}));
   screen.rerender(createMap({}, themes.dark));
   expect(nativeMap.colorScheme).toBe('dark');
 });
 
-test('keeps the visible region when the theme changes', () => {
+it('keeps the visible region when the theme changes', () => {
   render(createMap({}));
   act(nativeMap.finishLoading);
   act(() => getMap().props.onRegionChangeComplete(NATIVE_REGION));

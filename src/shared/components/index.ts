@@ -17,6 +17,7 @@ export * from './code/code-chip.component';
 export * from './code/code-list.component';
 export * from './code/fitted-code.component';
 export * from './feedback/crash-fallback.component';
+export * from './feedback/error-notice.component';
 export * from './feedback/notice.component';
 export * from './feedback/skeleton-list.component';
 export * from './feedback/state-view.component';

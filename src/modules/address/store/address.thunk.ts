@@ -5,7 +5,7 @@ import { selectClockOffsetMs } from '../../sync/store/sync.selector';
 import { selectAddressById, selectAddressRecordById } from './address.selector';
 import { addressRecordsChanged } from './address.slice';
 import type { AddressFields, AddressRecord } from './address.types';
-import { getNextUpdatedAt, pickAddressFields } from './address.util';
+import { getNextUpdatedAt, pickAddressFields } from '../utils/address.util';
 
 export interface AddressInput {
   /** Absent for a new address. */

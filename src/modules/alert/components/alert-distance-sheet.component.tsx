@@ -7,7 +7,7 @@ import {
   ALERT_DISTANCES_FT,
   type AlertDistanceFt,
   formatAlertDistance,
-} from '../alert-distance.util';
+} from '../utils/alert-distance.util';
 
 interface AlertDistanceSheetProps {
   isVisible: boolean;

@@ -18,7 +18,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useHasElapsed } from '../../location/hooks/has-elapsed.hook';
 import { selectSettings } from '../../settings/store/settings.selector';
-import { getAlertTitle } from '../alert-text.util';
+import { getAlertTitle } from '../utils/alert-text.util';
 import {
   type InAppAlert,
   inAppAlertDismissed,

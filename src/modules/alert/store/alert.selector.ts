@@ -3,15 +3,15 @@ import type { RootState } from '../../../store';
 import { selectAddresses } from '../../address/store/address.selector';
 import type { SavedAddress } from '../../address/store/address.types';
 import { selectSessionStatus } from '../../auth/store/session.selector';
-import type { TrackingMode } from '../../location/location-tracker.service';
-import { hasLocationPermission } from '../../location/location.util';
+import type { TrackingMode } from '../../location/services/location-tracker.service';
+import { hasLocationPermission } from '../../location/utils/location.util';
 import {
   selectLocationStatus,
   selectPosition,
 } from '../../location/store/location.selector';
 import { selectSettings } from '../../settings/store/settings.selector';
 import type { AlertStates, StopReason } from '../alert.types';
-import { createStopIndex, findNearestStops } from '../stop-index.util';
+import { createStopIndex, findNearestStops } from '../utils/stop-index.util';
 import type { AlertDeliveryState } from './alert-delivery.slice';
 
 const MONITORING_TIMEOUT_MS = 12 * 60 * 60_000;

@@ -1,5 +1,5 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { isEquivalentToInitialState } from '../alert-state.util';
+import { isEquivalentToInitialState } from '../utils/alert-state.util';
 import type { AlertStates, StopReason } from '../alert.types';
 
 export interface AlertSliceState {

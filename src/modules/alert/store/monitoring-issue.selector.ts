@@ -1,6 +1,6 @@
 import type { RootState } from '../../../store';
 import { selectAddresses } from '../../address/store/address.selector';
-import type { LocationIssue } from '../../location/location.util';
+import type { LocationIssue } from '../../location/utils/location.util';
 import {
   selectHasTrackingFailed,
   selectLocationIssue,

@@ -36,8 +36,8 @@ export function MagicLinkHandler(): ReactNode {
           title={t('auth.link.switch.title')}
           confirmLabel={t('auth.link.switch.confirm')}
           cancelLabel={t('auth.link.switch.cancel')}
-          onConfirm={() => prompt.answer(true)}
-          onClose={() => prompt.answer(false)}
+          onConfirm={() => prompt.submitAnswer(true)}
+          onClose={() => prompt.submitAnswer(false)}
         >
           <ListGroup>
             <RowLayout

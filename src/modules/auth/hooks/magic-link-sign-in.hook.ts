@@ -5,10 +5,14 @@ import type { User } from '../../../core/api/api.types';
 import { useServices } from '../../../core/services/services.context';
 import { showToast } from '../../../shared/components';
 import { useRuntime } from '../../../store/runtime.context';
-import { parseMagicLinkToken } from '../magic-link.util';
+import { parseMagicLinkToken } from '../utils/magic-link.util';
 
 export type LinkPrompt =
-  | { kind: 'switchAccount'; email: string; answer(isAccepted: boolean): void }
+  | {
+      kind: 'switchAccount';
+      email: string;
+      submitAnswer(isAccepted: boolean): void;
+    }
   | { kind: 'passwordRemoved' }
   | { kind: 'invalid' }
   | { kind: 'failed'; errorCode: AppErrorCode; retry(): void };
@@ -26,11 +30,11 @@ export function useMagicLinkSignIn(): MagicLinkSignIn {
 
   function confirmSwitch({ email }: User): Promise<boolean> {
     return new Promise(resolve => {
-      function answer(isAccepted: boolean): void {
+      function submitAnswer(isAccepted: boolean): void {
         setPrompt(null);
         resolve(isAccepted);
       }
-      setPrompt({ kind: 'switchAccount', email, answer });
+      setPrompt({ kind: 'switchAccount', email, submitAnswer });
     });
   }
 

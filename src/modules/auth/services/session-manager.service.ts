@@ -106,7 +106,7 @@ export function createSessionManager({
     }
   }
 
-  async function end(options: EndOptions): Promise<void> {
+  async function endSession(options: EndOptions): Promise<void> {
     const user = selectUser(store.getState());
     await onSessionEnding(options.isInvoluntary);
     store.dispatch(sessionEnded(options.reason));
@@ -122,7 +122,7 @@ export function createSessionManager({
     if (token) {
       revokeInBackground(token);
     }
-    await end({ reason: null, keepsData, isInvoluntary: false });
+    await endSession({ reason: null, keepsData, isInvoluntary: false });
   }
 
   /** Sign-out works offline: a session that is not revoked expires on the server. */
@@ -182,7 +182,7 @@ export function createSessionManager({
     deleteAccount: () =>
       enqueue(async () => {
         await deleteAccount(apiClient);
-        await end({
+        await endSession({
           reason: 'accountDeleted',
           keepsData: false,
           isInvoluntary: false,
@@ -193,7 +193,7 @@ export function createSessionManager({
       enqueue(async () => {
         if (token === (await sessionStorage.readToken())) {
           const isDeleted = code === 'account_deleted';
-          await end({
+          await endSession({
             reason: isDeleted ? 'accountDeleted' : 'expired',
             keepsData: !isDeleted,
             isInvoluntary: true,

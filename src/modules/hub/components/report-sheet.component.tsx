@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../core/api/api-error';
 import {
   Button,
+  ErrorNotice,
   type IconName,
   ListGroup,
-  Notice,
   RadioRow,
   Sheet,
   showToast,
@@ -60,13 +59,7 @@ export function ReportSheet({ entryId, onClose }: ReportSheetProps): ReactNode {
           />
         ))}
       </ListGroup>
-      {report.error && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="danger"
-          message={t(`errors.${getErrorCode(report.error)}`)}
-        />
-      )}
+      <ErrorNotice error={report.error} />
       <Button
         label={t('hub.report.send')}
         variant="danger"

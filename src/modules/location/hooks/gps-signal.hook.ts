@@ -1,5 +1,8 @@
 import { useAppSelector } from '../../../store/hooks';
-import { MAX_FIX_AGE_MS, MAX_PRECISE_ACCURACY_FT } from '../location.util';
+import {
+  MAX_FIX_AGE_MS,
+  MAX_PRECISE_ACCURACY_FT,
+} from '../utils/location.util';
 import {
   selectLastFix,
   selectTrackingStartedAt,

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { LocationStatus } from '../../../core/services';
 import type { Coordinates } from '../../../shared/geo';
-import { getLocationIssue, type LocationIssue } from '../location.util';
+import { getLocationIssue, type LocationIssue } from '../utils/location.util';
 import type { AcceptedFix, LocationState } from './location.slice';
 
 interface StateWithLocation {

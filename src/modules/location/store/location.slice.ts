@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationStatus } from '../../../core/services';
 import type { Coordinates } from '../../../shared/geo';
-import { hasLocationPermission } from '../location.util';
+import { hasLocationPermission } from '../utils/location.util';
 
 export interface AcceptedFix extends Coordinates {
   accuracyFt: number;

@@ -1,7 +1,7 @@
 import type { SharedEntry } from '../../../core/api/api.types';
 import type { Coordinates } from '../../../shared/geo';
 import type { SavedAddress } from '../../address/store/address.types';
-import { getAlertDistanceFt } from '../../alert/stop-index.util';
+import { getAlertDistanceFt } from '../../alert/utils/stop-index.util';
 import { findSavedCopy } from '../../hub/utils/entry-copy.util';
 import { getEntryTitle } from '../../hub/utils/entry-title.util';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SwitchRow } from '../../../shared/components';
-import { formatAlertDistance } from '../../alert/alert-distance.util';
+import { formatAlertDistance } from '../../alert/utils/alert-distance.util';
 import { AlertDistanceSheet } from '../../alert/components/alert-distance-sheet.component';
 import type { Settings } from '../store/settings.slice';
 

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../shared/components';
+import { ConfirmSheet, ErrorNotice } from '../../../shared/components';
 import { useRuntime } from '../../../store/runtime.context';
-import { RequestError } from '../../auth/components/request-error.component';
 
 export function DeleteAccountSheet({
   onClose,
@@ -25,7 +24,7 @@ export function DeleteAccountSheet({
       onConfirm={request.mutate}
       onClose={onClose}
     >
-      <RequestError error={request.error} />
+      <ErrorNotice error={request.error} />
     </ConfirmSheet>
   );
 }

@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ConfirmSheet, showToast } from '../../../shared/components';
+import {
+  ConfirmSheet,
+  ErrorNotice,
+  showToast,
+} from '../../../shared/components';
 import { useAppDispatch } from '../../../store/hooks';
 import { useRuntime } from '../../../store/runtime.context';
 import { createDisplayNameSchema } from '../../auth/auth.schema';
 import { DisplayNameField } from '../../auth/components/display-name-field.component';
-import { RequestError } from '../../auth/components/request-error.component';
 import { updateAccount } from '../../auth/repositories/account.repository';
 import { accountReceived } from '../../auth/store/account.slice';
 
@@ -62,7 +65,7 @@ export function DisplayNameSheet({
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-      <RequestError error={request.error} />
+      <ErrorNotice error={request.error} />
     </ConfirmSheet>
   );
 }

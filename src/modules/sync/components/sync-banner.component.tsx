@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
-  selectCursor,
+  selectFirstPullStatus,
   selectPendingCount,
   selectRejectedCount,
   selectSyncStatus,
@@ -21,7 +21,7 @@ export function SyncBanner(): ReactNode {
     useAppSelector(selectSyncStatus);
   const pendingCount = useAppSelector(selectPendingCount);
   const rejectedCount = useAppSelector(selectRejectedCount);
-  const hasPulled = useAppSelector(state => selectCursor(state) !== null);
+  const hasPulled = useAppSelector(selectFirstPullStatus) === 'complete';
   const retryAction = {
     label: t('common.retry'),
     onPress: () => dispatch(retrySync()),

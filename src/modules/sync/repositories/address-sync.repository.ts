@@ -5,7 +5,7 @@ import type {
   AddressWrite,
 } from '../../../core/api/api.types';
 import type { AddressRecord } from '../../address/store/address.types';
-import { pickAddressFields } from '../../address/store/address.util';
+import { pickAddressFields } from '../../address/utils/address.util';
 
 /** Resolves to the version that won. */
 export async function putAddress(

@@ -2,7 +2,7 @@ import type {
   EventSocket,
   OpenEventSocket,
 } from '../../../core/api/event-socket';
-import { getBackoffDelayMs } from './backoff.util';
+import { getBackoffDelayMs } from '../utils/backoff.util';
 
 const SESSION_REVOKED_CLOSE_CODE = 4401;
 

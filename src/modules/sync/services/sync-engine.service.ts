@@ -1,7 +1,7 @@
 import { getErrorCode, getRetryAfterMs } from '../../../core/api/api-error';
 import { createSerialQueue } from '../../../store/serial-queue';
 import { syncStatusChanged } from '../store/sync-status.slice';
-import { getBackoffDelayMs } from './backoff.util';
+import { getBackoffDelayMs } from '../utils/backoff.util';
 import {
   pullAddresses,
   pushAddresses,
@@ -33,13 +33,13 @@ export function createSyncEngine(
     queuedRun ??= enqueue(async () => {
       queuedRun = null;
       if (abortController) {
-        await run(abortController.signal);
+        await runSync(abortController.signal);
       }
     });
     return queuedRun;
   }
 
-  async function run(signal: AbortSignal): Promise<void> {
+  async function runSync(signal: AbortSignal): Promise<void> {
     clearTimeout(retryTimer);
     store.dispatch(syncStatusChanged({ isSyncing: true }));
     const errors = await runSteps({ ...dependencies, signal });

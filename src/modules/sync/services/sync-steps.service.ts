@@ -28,7 +28,7 @@ import {
   mergePushOutcome,
   type MergeResult,
   type PushOutcome,
-} from './merge.util';
+} from '../utils/merge.util';
 
 export interface SyncContext {
   store: AppStore;

@@ -20,7 +20,7 @@ export function startSyncTriggers({
   syncEngine,
   eventStream,
 }: SyncTriggerDependencies): Unsubscribe {
-  function resume(): void {
+  function resumeSync(): void {
     syncEngine.synchronize();
     const isSignedIn = selectSessionStatus(store.getState()) === 'signedIn';
     if (isSignedIn && lifecycle.isForeground()) {
@@ -28,7 +28,7 @@ export function startSyncTriggers({
     }
   }
 
-  function stop(): void {
+  function stopSync(): void {
     syncEngine.stop();
     eventStream.disconnect();
   }
@@ -37,23 +37,23 @@ export function startSyncTriggers({
     observeStore(store, selectSessionStatus, status => {
       if (status === 'signedIn') {
         syncEngine.start();
-        resume();
+        resumeSync();
       } else {
-        stop();
+        stopSync();
       }
     }),
     network.onChange(isOnline => {
       store.dispatch(syncStatusChanged({ isOnline }));
       // A socket does not notice that its network is gone.
-      return isOnline ? resume() : eventStream.disconnect();
+      return isOnline ? resumeSync() : eventStream.disconnect();
     }),
     lifecycle.onChange(isForeground =>
-      isForeground ? resume() : eventStream.disconnect(),
+      isForeground ? resumeSync() : eventStream.disconnect(),
     ),
   ];
 
   return () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
-    stop();
+    stopSync();
   };
 }

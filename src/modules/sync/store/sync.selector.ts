@@ -35,9 +35,14 @@ export function selectIsOnline(state: RootState): boolean {
   return state.syncStatus.isOnline;
 }
 
-/** True from sign-in on a new phone until the first page of addresses arrives or fails. */
-export function selectIsAwaitingFirstPull(state: RootState): boolean {
-  return state.sync.cursor === null && state.syncStatus.lastErrorCode === null;
+export type FirstPullStatus = 'pending' | 'failed' | 'complete';
+
+/** Whether this phone has received the first page of the user's addresses. */
+export function selectFirstPullStatus(state: RootState): FirstPullStatus {
+  if (state.sync.cursor !== null) {
+    return 'complete';
+  }
+  return state.syncStatus.lastErrorCode === null ? 'pending' : 'failed';
 }
 
 export function selectCursor(state: RootState): string | null {

@@ -7,7 +7,7 @@ import { Icon } from '../base/icon.component';
 import { Touchable } from '../button/touchable.component';
 import { spellCode } from './code.util';
 import { FittedCode } from './fitted-code.component';
-import { useCopyCode } from './use-copy-code.hook';
+import { useCopyCode } from './copy-code.hook';
 
 /** The main gate code of a detail screen. The whole card copies it. */
 export function CodeCard({ code }: { code: string }): ReactNode {

@@ -7,7 +7,7 @@ import { Icon } from '../base/icon.component';
 import { Touchable } from '../button/touchable.component';
 import { ListGroup } from '../list/list-group.component';
 import { spellCode } from './code.util';
-import { useCopyCode } from './use-copy-code.hook';
+import { useCopyCode } from './copy-code.hook';
 
 interface CodeListProps {
   codes: readonly { label: string; code: string }[];

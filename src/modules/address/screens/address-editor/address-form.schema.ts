@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { Coordinates } from '../../../../shared/geo';
-import { ALERT_DISTANCES_FT } from '../../../alert/alert-distance.util';
+import { ALERT_DISTANCES_FT } from '../../../alert/utils/alert-distance.util';
 import { ADDRESS_LIMITS } from '../../address.constant';
 import type { AddressFields } from '../../store/address.types';
 

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
 import {
   AppBar,
-  Button,
   IconButton,
   Screen,
   SearchField,
-  SkeletonList,
-  StateView,
 } from '../../../../shared/components';
 import { useTheme } from '../../../../shared/theme';
 import { MonitoringBanner } from '../../../alert/components/monitoring-banner.component';
@@ -16,6 +13,7 @@ import { MonitoringNotices } from '../../../alert/components/monitoring-notices.
 import { ImportDraftsBanner } from '../../../import-export/components/import-drafts-banner.component';
 import { SyncBanner } from '../../../sync/components/sync-banner.component';
 import { AddressCard } from '../../components/address-card.component';
+import { AddressListState } from './address-list-state.component';
 import { useStyles } from './address-list.style';
 import { useAddressListViewModel } from './address-list.view-model';
 
@@ -27,38 +25,6 @@ export function AddressListScreen(): ReactNode {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const viewModel = useAddressListViewModel();
-
-  const emptyState = viewModel.hasAddresses ? (
-    <StateView
-      icon="search-outline"
-      title={t('address.list.noMatchTitle')}
-      message={t('address.list.noMatchMessage')}
-    >
-      <Button
-        label={t('address.list.showAll')}
-        variant="secondary"
-        onPress={() => viewModel.setQuery('')}
-      />
-    </StateView>
-  ) : (
-    <StateView
-      icon="keypad-outline"
-      title={t('address.list.emptyTitle')}
-      message={t('address.list.emptyMessage')}
-    >
-      <Button
-        label={t('address.list.add')}
-        icon="add"
-        onPress={viewModel.openEditor}
-      />
-      <Button
-        label={t('address.list.import')}
-        icon="document-text-outline"
-        variant="secondary"
-        onPress={viewModel.openImport}
-      />
-    </StateView>
-  );
 
   return (
     <Screen header={<AppBar variant="tab" title={t('address.list.title')} />}>
@@ -86,7 +52,7 @@ export function AddressListScreen(): ReactNode {
             )}
           </View>
         }
-        ListEmptyComponent={viewModel.isLoading ? <SkeletonList /> : emptyState}
+        ListEmptyComponent={<AddressListState viewModel={viewModel} />}
         refreshControl={
           <RefreshControl
             refreshing={viewModel.isRefreshing}

@@ -2,16 +2,19 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../../store/hooks';
 import { useRuntime } from '../../../../store/runtime.context';
-import { selectIsAwaitingFirstPull } from '../../../sync/store/sync.selector';
+import {
+  type FirstPullStatus,
+  selectFirstPullStatus,
+} from '../../../sync/store/sync.selector';
 import { useSortOrigin } from '../../hooks/sort-origin.hook';
-import { searchAddresses } from '../../search/address-search.util';
-import { sortAddresses } from '../../search/address-sort.util';
+import { searchAddresses } from '../../utils/address-search.util';
+import { sortAddresses } from '../../utils/address-sort.util';
 import { selectAddresses } from '../../store/address.selector';
 import type { SavedAddress } from '../../store/address.types';
 
-interface AddressListViewModel {
+export interface AddressListViewModel {
   hasAddresses: boolean;
-  isLoading: boolean;
+  firstPullStatus: FirstPullStatus;
   visibleAddresses: SavedAddress[];
   query: string;
   setQuery: (query: string) => void;
@@ -29,7 +32,7 @@ export function useAddressListViewModel(): AddressListViewModel {
   const isFocused = useIsFocused();
   const { syncEngine } = useRuntime();
   const addresses = useAppSelector(selectAddresses);
-  const isAwaitingFirstPull = useAppSelector(selectIsAwaitingFirstPull);
+  const firstPullStatus = useAppSelector(selectFirstPullStatus);
   const [query, setQuery] = useState('');
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A native scroll cancels the touch, so both states are needed to know that a finger is down.
@@ -60,7 +63,7 @@ export function useAddressListViewModel(): AddressListViewModel {
 
   return {
     hasAddresses: addresses.length > 0,
-    isLoading: isAwaitingFirstPull && addresses.length === 0,
+    firstPullStatus,
     visibleAddresses,
     query,
     setQuery,

@@ -22,7 +22,7 @@ async function renderDriveScreen(distancesFt: number[]) {
   return app;
 }
 
-test('shows the distance, code and instructions of the nearest stop', async () => {
+it('shows the distance, code and instructions of the nearest stop', async () => {
   await renderDriveScreen([480]);
 
   for (const text of [
@@ -35,7 +35,7 @@ test('shows the distance, code and instructions of the nearest stop', async () =
   }
 });
 
-test('shows the next stop', async () => {
+it('shows the next stop', async () => {
   await renderDriveScreen([480]);
 
   expect(screen.getByRole('button', { name: 'Also near' })).toHaveTextContent(
@@ -43,7 +43,7 @@ test('shows the next stop', async () => {
   );
 });
 
-test('switches to the stop that becomes the nearest', async () => {
+it('switches to the stop that becomes the nearest', async () => {
   const app = await renderDriveScreen([480]);
 
   await act(() => driveThrough(app, [-1550]));
@@ -51,7 +51,7 @@ test('switches to the stop that becomes the nearest', async () => {
   expect(screen.getByText('0071*')).toBeOnTheScreen();
 });
 
-test('speaks the code again on Repeat', async () => {
+it('speaks the code again on Repeat', async () => {
   const app = await renderDriveScreen([480, 300]);
 
   await pressButton('Repeat');
@@ -61,7 +61,7 @@ test('speaks the code again on Repeat', async () => {
   );
 });
 
-test('explains why Repeat is not spoken on a silenced phone', async () => {
+it('explains why Repeat is not spoken on a silenced phone', async () => {
   const { services } = await renderDriveScreen([480]);
   services.speech.isDeviceSilenced = true;
 
@@ -70,7 +70,7 @@ test('explains why Repeat is not spoken on a silenced phone', async () => {
   expect(await screen.findByText(/Turn the sound on/)).toBeOnTheScreen();
 });
 
-test('keeps the screen awake until it closes', async () => {
+it('keeps the screen awake until it closes', async () => {
   const { services } = await renderDriveScreen([480]);
   expect(services.wakeLock.isHeld).toBe(true);
 
@@ -79,7 +79,7 @@ test('keeps the screen awake until it closes', async () => {
   expect(services.wakeLock.isHeld).toBe(false);
 });
 
-test('opens the editor on "Save here"', async () => {
+it('opens the editor on "Save here"', async () => {
   await renderDriveScreen([480]);
 
   await pressButton('Save here');
@@ -87,20 +87,20 @@ test('opens the editor on "Save here"', async () => {
   expect(await screen.findByText('New address')).toBeOnTheScreen();
 });
 
-test('reports no stops nearby when the nearest is over 2 miles away', async () => {
+it('reports no stops nearby when the nearest is over 2 miles away', async () => {
   await renderDriveScreen([15_840]);
 
   expect(screen.getByText('No stops nearby')).toBeOnTheScreen();
   expect(screen.getByText(/Maple Court, 3\.0 mi away/)).toBeOnTheScreen();
 });
 
-test('reports the search for a position before the first fix', async () => {
+it('reports the search for a position before the first fix', async () => {
   await renderDriveScreen([]);
 
   expect(screen.getByText('Finding GPS')).toBeOnTheScreen();
 });
 
-test('reports a weak signal when accuracy is worse than 150 ft', async () => {
+it('reports a weak signal when accuracy is worse than 150 ft', async () => {
   const app = await renderDriveScreen([480]);
 
   await act(() => driveThrough(app, [480], 200));
@@ -108,7 +108,7 @@ test('reports a weak signal when accuracy is worse than 150 ft', async () => {
   expect(screen.getByText('GPS weak')).toBeOnTheScreen();
 });
 
-test('offers to turn on location when the permission is revoked', async () => {
+it('offers to turn on location when the permission is revoked', async () => {
   const { services } = await renderDriveScreen([480]);
 
   await act(() => services.location.setStatus({ permission: 'denied' }));

@@ -5,11 +5,11 @@ import {
   AppBar,
   AppText,
   Button,
+  ErrorNotice,
   ScrollScreen,
   StateView,
   TextButton,
 } from '../../../../shared/components';
-import { RequestError } from '../../components/request-error.component';
 import { useCheckEmailViewModel } from './check-email.view-model';
 
 export function CheckEmailScreen({
@@ -26,7 +26,7 @@ export function CheckEmailScreen({
       header={<AppBar title={t('auth.checkEmail.header')} />}
       footer={
         <>
-          <RequestError error={error} />
+          <ErrorNotice error={error} />
           <Button
             label={
               isWaiting

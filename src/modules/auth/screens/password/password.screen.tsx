@@ -4,11 +4,11 @@ import {
   AppBar,
   AppText,
   Button,
+  ErrorNotice,
   ScrollScreen,
 } from '../../../../shared/components';
 import { PASSWORD_LENGTH } from '../../auth.schema';
 import { PasswordField } from '../../components/password-field.component';
-import { RequestError } from '../../components/request-error.component';
 import { usePasswordViewModel } from './password.view-model';
 
 export function PasswordScreen(): ReactNode {
@@ -20,11 +20,11 @@ export function PasswordScreen(): ReactNode {
       header={<AppBar title={t(`auth.password.${mode}Title`)} />}
       footer={
         <>
-          <RequestError error={viewModel.error} />
+          <ErrorNotice error={viewModel.error} />
           <Button
             label={t('auth.password.submit')}
             isLoading={viewModel.isSubmitting}
-            onPress={viewModel.submit}
+            onPress={viewModel.submitForm}
           />
         </>
       }
@@ -50,7 +50,7 @@ export function PasswordScreen(): ReactNode {
         hint={t('auth.passwordHint', PASSWORD_LENGTH)}
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={() => viewModel.submit()}
+        onSubmitEditing={() => viewModel.submitForm()}
       />
     </ScrollScreen>
   );

@@ -33,7 +33,7 @@ interface PasswordViewModel {
   error: Error | null;
   isSubmitting: boolean;
   focusNewPassword(): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function usePasswordViewModel(): PasswordViewModel {
@@ -88,7 +88,7 @@ export function usePasswordViewModel(): PasswordViewModel {
     error: isWrongPassword(request.error) ? null : request.error,
     isSubmitting: request.isPending,
     focusNewPassword: () => form.setFocus('password'),
-    submit: form.handleSubmit(values =>
+    submitForm: form.handleSubmit(values =>
       request.mutate(values, { onSuccess: () => navigation.goBack() }),
     ),
   };

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Button,
+  ErrorNotice,
   Logo,
   Notice,
   ScrollScreen,
@@ -11,7 +12,6 @@ import {
 } from '../../../../shared/components';
 import { EmailField } from '../../components/email-field.component';
 import { PasswordField } from '../../components/password-field.component';
-import { RequestError } from '../../components/request-error.component';
 import { useStyles } from './sign-in.style';
 import { useSignInViewModel } from './sign-in.view-model';
 
@@ -59,14 +59,14 @@ export function SignInScreen(): ReactNode {
           placeholder={t('auth.signIn.passwordPlaceholder')}
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={() => viewModel.submit()}
+          onSubmitEditing={() => viewModel.submitForm()}
         />
-        <RequestError error={viewModel.error} />
+        <ErrorNotice error={viewModel.error} />
         <Button
           label={t('auth.signIn.submit')}
           icon="log-in-outline"
           isLoading={viewModel.isSigningIn}
-          onPress={viewModel.submit}
+          onPress={viewModel.submitForm}
           style={styles.signInButton}
         />
         <Button

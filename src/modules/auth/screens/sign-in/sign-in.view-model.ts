@@ -27,7 +27,7 @@ interface SignInViewModel {
   isSigningIn: boolean;
   isSendingLink: boolean;
   focusPassword(): void;
-  submit(): void;
+  submitForm(): void;
   sendLink(): void;
   openSignUp(): void;
 }
@@ -70,7 +70,7 @@ export function useSignInViewModel(): SignInViewModel {
     isSigningIn: signInRequest.isPending,
     isSendingLink: linkRequest.isPending,
     focusPassword: () => form.setFocus('password'),
-    submit: form.handleSubmit(values => {
+    submitForm: form.handleSubmit(values => {
       linkRequest.reset();
       signInRequest.mutate(values);
     }),

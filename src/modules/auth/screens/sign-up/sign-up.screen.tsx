@@ -4,6 +4,7 @@ import {
   AppBar,
   AppText,
   Button,
+  ErrorNotice,
   ScrollScreen,
   TextButton,
 } from '../../../../shared/components';
@@ -11,7 +12,6 @@ import { PASSWORD_LENGTH } from '../../auth.schema';
 import { DisplayNameField } from '../../components/display-name-field.component';
 import { EmailField } from '../../components/email-field.component';
 import { PasswordField } from '../../components/password-field.component';
-import { RequestError } from '../../components/request-error.component';
 import { useSignUpViewModel } from './sign-up.view-model';
 
 export function SignUpScreen(): ReactNode {
@@ -22,11 +22,11 @@ export function SignUpScreen(): ReactNode {
       header={<AppBar title={t('auth.signUp.title')} />}
       footer={
         <>
-          <RequestError error={viewModel.error} />
+          <ErrorNotice error={viewModel.error} />
           <Button
             label={t('auth.signUp.submit')}
             isLoading={viewModel.isSubmitting}
-            onPress={viewModel.submit}
+            onPress={viewModel.submitForm}
           />
         </>
       }
@@ -50,7 +50,7 @@ export function SignUpScreen(): ReactNode {
         hint={t('auth.passwordHint', PASSWORD_LENGTH)}
         autoComplete="new-password"
         returnKeyType="go"
-        onSubmitEditing={() => viewModel.submit()}
+        onSubmitEditing={() => viewModel.submitForm()}
       />
       <TextButton
         label={t('auth.signUp.privacy')}

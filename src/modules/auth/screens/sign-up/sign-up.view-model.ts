@@ -27,7 +27,7 @@ interface SignUpViewModel {
   error: Error | null;
   isSubmitting: boolean;
   focusField(name: keyof SignUpValues): void;
-  submit(): void;
+  submitForm(): void;
   openPrivacy(): void;
 }
 
@@ -62,7 +62,7 @@ export function useSignUpViewModel(): SignUpViewModel {
     error: isEmailTaken(request.error) ? null : request.error,
     isSubmitting: request.isPending,
     focusField: form.setFocus,
-    submit: form.handleSubmit(values => request.mutate(values)),
+    submitForm: form.handleSubmit(values => request.mutate(values)),
     openPrivacy: () => navigation.navigate('Privacy'),
   };
 }

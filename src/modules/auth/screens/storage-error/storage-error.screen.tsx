@@ -24,7 +24,7 @@ export function StorageErrorScreen(): ReactNode {
           label={t('common.retry')}
           icon="refresh-outline"
           isLoading={viewModel.isLoading}
-          onPress={viewModel.retry}
+          onPress={viewModel.retryRead}
         />
         <TextButton
           label={t('auth.storageError.reset')}

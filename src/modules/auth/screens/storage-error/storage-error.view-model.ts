@@ -8,7 +8,7 @@ import { selectSessionStatus } from '../../store/session.selector';
 interface StorageErrorViewModel {
   isLoading: boolean;
   isResetSheetVisible: boolean;
-  retry(): void;
+  retryRead(): void;
   setResetSheetVisible(isVisible: boolean): void;
   resetData(): void;
 }
@@ -29,7 +29,7 @@ export function useStorageErrorViewModel(): StorageErrorViewModel {
   return {
     isLoading: recovery.isPending,
     isResetSheetVisible,
-    retry: () => recovery.mutate(session.restore),
+    retryRead: () => recovery.mutate(session.restore),
     setResetSheetVisible,
     resetData() {
       setResetSheetVisible(false);

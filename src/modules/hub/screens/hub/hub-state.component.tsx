@@ -58,7 +58,7 @@ export function HubState({ viewModel, radiusText }: HubStateProps): ReactNode {
           <Button
             label={t('common.retry')}
             icon="refresh"
-            onPress={viewModel.retry}
+            onPress={viewModel.retryRequest}
           />
         </StateView>
       );
@@ -66,7 +66,10 @@ export function HubState({ viewModel, radiusText }: HubStateProps): ReactNode {
       return <SkeletonList />;
     case 'failed':
       return (
-        <RequestErrorView error={content.error} onRetry={viewModel.retry} />
+        <RequestErrorView
+          error={content.error}
+          onRetry={viewModel.retryRequest}
+        />
       );
     case 'noResults':
       return segment === 'search' ? (

@@ -50,7 +50,7 @@ export function HubScreen(): ReactNode {
         {hasResults && content.refreshError && (
           <RequestErrorNotice
             error={content.refreshError}
-            onRetry={viewModel.refresh}
+            onRetry={viewModel.refreshEntries}
           />
         )}
       </View>
@@ -88,7 +88,7 @@ export function HubScreen(): ReactNode {
           refreshControl={
             <RefreshControl
               refreshing={viewModel.isRefreshing}
-              onRefresh={viewModel.refresh}
+              onRefresh={viewModel.refreshEntries}
               tintColor={colors.primary}
               colors={[colors.primary]}
               progressBackgroundColor={colors.surface}

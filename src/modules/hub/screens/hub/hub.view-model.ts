@@ -33,8 +33,8 @@ export interface HubViewModel {
   setSearchText: (text: string) => void;
   content: HubContent;
   isRefreshing: boolean;
-  refresh: () => Promise<void>;
-  retry: () => void;
+  refreshEntries: () => Promise<void>;
+  retryRequest: () => void;
   requestLocationAccess: () => void;
 }
 
@@ -87,7 +87,7 @@ export function useHubViewModel(): HubViewModel {
     return { status: entries === null ? 'noPosition' : 'noResults' };
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshEntries(): Promise<void> {
     setIsRefreshing(true);
     // refetch() ignores the `enabled` option of a query.
     if (segment === 'search' ? isLongEnough(debouncedQuery) : hasAccess) {
@@ -103,8 +103,8 @@ export function useHubViewModel(): HubViewModel {
     setSearchText,
     content: getContent(),
     isRefreshing,
-    refresh,
-    retry: refetch,
+    refreshEntries,
+    retryRequest: refetch,
     requestLocationAccess: requestAccess,
   };
 }

@@ -138,7 +138,7 @@ function EntryActions({ entry, viewModel }: EntryActionsProps): ReactNode {
           }
           variant={entry.confirmedByMe ? 'secondary' : 'primary'}
           isLoading={viewModel.isConfirming}
-          onPress={viewModel.confirm}
+          onPress={viewModel.confirmEntry}
           style={styles.action}
         />
       </View>

@@ -14,7 +14,7 @@ export interface SharedDetailViewModel {
   /** Opens the entry's source address or the driver's copy of it. Null when there is neither. */
   openSavedAddress: (() => void) | null;
   saveCopy: () => Promise<void>;
-  confirm: () => void;
+  confirmEntry: () => void;
   isConfirming: boolean;
   canReport: boolean;
   isReportSheetVisible: boolean;
@@ -44,10 +44,16 @@ export function useSharedDetailViewModel(
     }
   }
 
-  function confirm(): void {
+  function confirmEntry(): void {
     confirmation.mutate(undefined, {
       onSuccess: () => showToast(t('hub.detail.confirmed')),
-      onError: error => showToast(t(`errors.${getErrorCode(error)}`), 'error'),
+      onError: error => {
+        const code = getErrorCode(error);
+        // For `not_found` the screen itself changes to its unavailable state.
+        if (code !== 'not_found') {
+          showToast(t(`errors.${code}`), 'error');
+        }
+      },
     });
   }
 
@@ -57,7 +63,7 @@ export function useSharedDetailViewModel(
           navigation.navigate('AddressDetail', { addressId: savedAddress.id })
       : null,
     saveCopy,
-    confirm,
+    confirmEntry,
     isConfirming: confirmation.isPending,
     canReport: !entry.isOwn && !entry.reportedByMe,
     isReportSheetVisible,

@@ -68,7 +68,7 @@ export function StopMap({
               icon="locate"
               label={t('map.recenter')}
               color="link"
-              onPress={viewModel.recenter}
+              onPress={viewModel.recenterMap}
               style={styles.roundButton}
             />
             {hasOwnStops && (

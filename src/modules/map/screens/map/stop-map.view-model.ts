@@ -47,7 +47,7 @@ interface StopMapViewModel {
   selectedStops: MapStop[];
   handleMarkerPress: (markerId: string) => void;
   clearSelection: () => void;
-  recenter: () => Promise<void>;
+  recenterMap: () => Promise<void>;
   showAllStops: () => void;
 }
 
@@ -112,7 +112,7 @@ export function useStopMapViewModel({
     }
   }
 
-  async function recenter(): Promise<void> {
+  async function recenterMap(): Promise<void> {
     const position = await getCurrentPosition();
     if (position) {
       mapRef.current?.moveToRegion(createRegionAround(position));
@@ -133,7 +133,7 @@ export function useStopMapViewModel({
     selectedStops,
     handleMarkerPress,
     clearSelection: () => setSelectedIds(new Set()),
-    recenter,
+    recenterMap,
     showAllStops: () => mapRef.current?.moveToRegion(fitRegion(ownStops)),
   };
 }

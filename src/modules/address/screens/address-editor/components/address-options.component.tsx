@@ -7,7 +7,7 @@ import {
   SwitchRow,
 } from '../../../../../shared/components';
 import { useAppSelector } from '../../../../../store/hooks';
-import { formatAlertDistance } from '../../../../alert/alert-distance.util';
+import { formatAlertDistance } from '../../../../alert/utils/alert-distance.util';
 import { AlertDistanceSheet } from '../../../../alert/components/alert-distance-sheet.component';
 import { selectSettings } from '../../../../settings/store/settings.selector';
 import type { AddressForm, AddressFormValues } from '../address-form.schema';

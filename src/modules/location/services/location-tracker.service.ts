@@ -3,8 +3,8 @@ import type {
   BackgroundTrackingOptions,
   LocationFix,
   LocationProvider,
-} from '../../core/services';
-import { isUsableFix } from './location.util';
+} from '../../../core/services';
+import { isUsableFix } from '../utils/location.util';
 import {
   type AcceptedFix,
   fixAccepted,
@@ -12,7 +12,7 @@ import {
   trackingFailed,
   trackingStarted,
   trackingStopped,
-} from './store/location.slice';
+} from '../store/location.slice';
 
 export type TrackingMode = 'off' | 'foreground' | 'background';
 

@@ -4,26 +4,26 @@ import type {
   CoreServices,
   LocationFix,
   Unsubscribe,
-} from '../../core/services';
-import type { Coordinates } from '../../shared/geo';
-import type { AppStore } from '../../store';
-import { observeStore } from '../../store/observe-store';
-import { selectAddresses } from '../address/store/address.selector';
-import type { SavedAddress } from '../address/store/address.types';
+} from '../../../core/services';
+import type { Coordinates } from '../../../shared/geo';
+import type { AppStore } from '../../../store';
+import { observeStore } from '../../../store/observe-store';
+import { selectAddresses } from '../../address/store/address.selector';
+import type { SavedAddress } from '../../address/store/address.types';
 import {
   createLocationTracker,
   type TrackingMode,
-} from '../location/location-tracker.service';
-import { selectHasTrackingFailed } from '../location/store/location.selector';
+} from '../../location/services/location-tracker.service';
+import { selectHasTrackingFailed } from '../../location/store/location.selector';
 import { createAlertDelivery } from './alert-delivery.service';
 import { createAlertDetector } from './alert-detector.service';
-import type { Alert, StopReason } from './alert.types';
+import type { Alert, StopReason } from '../alert.types';
 import {
   selectIsMonitoring,
   selectMonitoringDeadline,
   selectTrackingMode,
-} from './store/alert.selector';
-import { monitoringStarted, monitoringStopped } from './store/alert.slice';
+} from '../store/alert.selector';
+import { monitoringStarted, monitoringStopped } from '../store/alert.slice';
 
 export interface AlertMonitorDependencies {
   store: AppStore;

@@ -1,4 +1,4 @@
-import type { Alert } from './alert.types';
+import type { Alert } from '../alert.types';
 
 const MAX_WAIT_MS = 20_000;
 const REPEATED_CODE_WINDOW_MS = 60_000;

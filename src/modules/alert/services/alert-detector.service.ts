@@ -1,23 +1,23 @@
-import { getDistanceFt } from '../../shared/geo';
-import type { AppStore } from '../../store';
-import { selectAddresses } from '../address/store/address.selector';
-import type { SavedAddress } from '../address/store/address.types';
-import { selectLastFix } from '../location/store/location.selector';
-import type { AcceptedFix } from '../location/store/location.slice';
+import { getDistanceFt } from '../../../shared/geo';
+import type { AppStore } from '../../../store';
+import { selectAddresses } from '../../address/store/address.selector';
+import type { SavedAddress } from '../../address/store/address.types';
+import { selectLastFix } from '../../location/store/location.selector';
+import type { AcceptedFix } from '../../location/store/location.slice';
 import {
   ARRIVAL_DISTANCE_FT,
   getTransition,
   INITIAL_ALERT_STATE,
-} from './alert-state.util';
-import type { Alert, AlertPhase, AlertStates } from './alert.types';
+} from '../utils/alert-state.util';
+import type { Alert, AlertPhase, AlertStates } from '../alert.types';
 import {
   createMonitoredSet,
   isMonitoredSetCurrent,
   type MonitoredSet,
-} from './monitored-set.util';
-import { getAlertDistanceFt } from './stop-index.util';
-import { selectAlertStates, selectStopIndex } from './store/alert.selector';
-import { alertStatesChanged } from './store/alert.slice';
+} from '../utils/monitored-set.util';
+import { getAlertDistanceFt } from '../utils/stop-index.util';
+import { selectAlertStates, selectStopIndex } from '../store/alert.selector';
+import { alertStatesChanged } from '../store/alert.slice';
 
 export interface AlertDetector {
   /** Advances the state of each monitored stop and returns the alerts to deliver, nearest first. */

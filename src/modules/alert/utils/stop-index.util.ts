@@ -1,7 +1,7 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import type { Coordinates } from '../../shared/geo';
-import type { SavedAddress } from '../address/store/address.types';
+import type { Coordinates } from '../../../shared/geo';
+import type { SavedAddress } from '../../address/store/address.types';
 
 /** A spatial index of the stops, which are the alert-enabled addresses. */
 export interface StopIndex {

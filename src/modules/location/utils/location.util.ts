@@ -1,5 +1,5 @@
-import type { LocationFix, LocationStatus } from '../../core/services';
-import { FEET_PER_MILE } from '../../shared/geo';
+import type { LocationFix, LocationStatus } from '../../../core/services';
+import { FEET_PER_MILE } from '../../../shared/geo';
 
 export const MAX_FIX_AGE_MS = 30_000;
 export const MAX_PRECISE_ACCURACY_FT = 150;

@@ -2,9 +2,9 @@ import {
   type Coordinates,
   FEET_PER_MILE,
   getDistanceFt,
-} from '../../shared/geo';
-import type { SavedAddress } from '../address/store/address.types';
-import type { AcceptedFix } from '../location/store/location.slice';
+} from '../../../shared/geo';
+import type { SavedAddress } from '../../address/store/address.types';
+import type { AcceptedFix } from '../../location/store/location.slice';
 import { findNearestStops, type StopIndex } from './stop-index.util';
 
 const MAX_MONITORED_COUNT = 100;

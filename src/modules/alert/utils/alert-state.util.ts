@@ -1,5 +1,5 @@
-import { MAX_PRECISE_ACCURACY_FT } from '../location/location.util';
-import type { AlertPhase, AlertState, AlertType } from './alert.types';
+import { MAX_PRECISE_ACCURACY_FT } from '../../location/utils/location.util';
+import type { AlertPhase, AlertState, AlertType } from '../alert.types';
 
 export const ARRIVAL_DISTANCE_FT = 100;
 const HYSTERESIS_RATIO = 0.2;

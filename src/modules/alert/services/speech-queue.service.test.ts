@@ -1,4 +1,4 @@
-import type { Alert } from './alert.types';
+import type { Alert } from '../alert.types';
 import { createSpeechQueue } from './speech-queue.service';
 
 beforeEach(() => jest.useFakeTimers());
@@ -35,7 +35,7 @@ function setUpQueue() {
   return { queue, spokenLabels, endUtterance };
 }
 
-test('starts no utterance while another is in progress', () => {
+it('starts no utterance while another is in progress', () => {
   const { queue, spokenLabels } = setUpQueue();
 
   queue.enqueue([buildAlert('first')]);
@@ -44,7 +44,7 @@ test('starts no utterance while another is in progress', () => {
   expect(spokenLabels).toEqual(['first']);
 });
 
-test('speaks the nearest queued alert first', async () => {
+it('speaks the nearest queued alert first', async () => {
   const { queue, spokenLabels, endUtterance } = setUpQueue();
   queue.enqueue([buildAlert('current')]);
   queue.enqueue([buildAlert('far', { distanceFt: 500 })]);
@@ -56,7 +56,7 @@ test('speaks the nearest queued alert first', async () => {
   expect(spokenLabels).toEqual(['current', 'near', 'far']);
 });
 
-test.each([
+it.each([
   [19_999, ['current', 'queued']],
   [20_000, ['current']],
 ])('after a wait of %p ms speaks %p', async (waitMs, expectedLabels) => {
@@ -69,7 +69,7 @@ test.each([
   expect(spokenLabels).toEqual(expectedLabels);
 });
 
-test.each([
+it.each([
   [59_999, ['first']],
   [60_000, ['first', 'second']],
 ])(
@@ -86,7 +86,7 @@ test.each([
   },
 );
 
-test('speaks a code again when its utterance failed', async () => {
+it('speaks a code again when its utterance failed', async () => {
   const { queue, spokenLabels, endUtterance } = setUpQueue();
   queue.enqueue([
     buildAlert('first', { gateCode: '1' }),
@@ -98,7 +98,7 @@ test('speaks a code again when its utterance failed', async () => {
   expect(spokenLabels).toEqual(['first', 'second']);
 });
 
-test('speaks every approach that has no code', async () => {
+it('speaks every approach that has no code', async () => {
   const { queue, spokenLabels, endUtterance } = setUpQueue();
   queue.enqueue([
     buildAlert('first', { gateCode: '' }),
@@ -110,7 +110,7 @@ test('speaks every approach that has no code', async () => {
   expect(spokenLabels).toEqual(['first', 'second']);
 });
 
-test('replaces a queued approach with the arrival at the same address', async () => {
+it('replaces a queued approach with the arrival at the same address', async () => {
   const { queue, spokenLabels, endUtterance } = setUpQueue();
   const stop = { addressId: 'maple', gateCode: '' };
   queue.enqueue([buildAlert('current'), buildAlert('approach', stop)]);
@@ -122,7 +122,7 @@ test('replaces a queued approach with the arrival at the same address', async ()
   expect(spokenLabels).toEqual(['current', 'arrival']);
 });
 
-test('stops an utterance that never ends when the next alert arrives', async () => {
+it('stops an utterance that never ends when the next alert arrives', async () => {
   const { queue, spokenLabels } = setUpQueue();
   queue.enqueue([buildAlert('interrupted')]);
 
@@ -133,7 +133,7 @@ test('stops an utterance that never ends when the next alert arrives', async () 
   expect(spokenLabels).toEqual(['interrupted', 'next']);
 });
 
-test('interrupts the current utterance for a requested one', async () => {
+it('interrupts the current utterance for a requested one', async () => {
   const { queue, spokenLabels } = setUpQueue();
   queue.enqueue([buildAlert('maple')]);
 
@@ -143,7 +143,7 @@ test('interrupts the current utterance for a requested one', async () => {
   expect(spokenLabels).toEqual(['maple', 'maple']);
 });
 
-test('discards queued alerts when cleared', async () => {
+it('discards queued alerts when cleared', async () => {
   const { queue, spokenLabels } = setUpQueue();
   const completion = queue.enqueue([
     buildAlert('current'),

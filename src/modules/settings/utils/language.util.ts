@@ -1,5 +1,5 @@
-import type { DeviceLocale } from '../../core/services';
-import { type Language, LANGUAGES } from '../../shared/i18n';
+import type { DeviceLocale } from '../../../core/services';
+import { type Language, LANGUAGES } from '../../../shared/i18n';
 
 /** The phone's most preferred language that the app supports, or English. */
 export function getPhoneLanguage(locale: DeviceLocale): Language {

@@ -1,6 +1,6 @@
-import { createI18n } from '../../shared/i18n';
+import { createI18n } from '../../../shared/i18n';
 import { getNotificationBody, getSpeechText } from './alert-text.util';
-import type { Alert } from './alert.types';
+import type { Alert } from '../alert.types';
 
 const english = createI18n('en').t;
 
@@ -12,19 +12,19 @@ const approach: Alert = {
   distanceFt: 497,
 };
 
-test('speaks the label, the distance and then the code of an approach', () => {
+it('speaks the label, the distance and then the code of an approach', () => {
   expect(getSpeechText(approach, 'imperial', english)).toBe(
     'Approaching Maple Court, 500 feet. Gate code: pound, 4, 8',
   );
 });
 
-test('speaks an arrival without a distance', () => {
+it('speaks an arrival without a distance', () => {
   expect(
     getSpeechText({ ...approach, type: 'arrival' }, 'imperial', english),
   ).toBe('Arrived at Maple Court. Gate code: pound, 4, 8');
 });
 
-test.each([
+it.each([
   [1320, 'imperial', '0.3 miles'],
   [5280, 'imperial', '1 mile'],
   [500, 'metric', '152 meters'],
@@ -40,7 +40,7 @@ test.each([
   },
 );
 
-test('does not interpret translation syntax in a label', () => {
+it('does not interpret translation syntax in a label', () => {
   const label = '$t(common.back) {{distance}} & Sons';
 
   expect(getSpeechText({ ...approach, label }, 'imperial', english)).toContain(
@@ -48,7 +48,7 @@ test('does not interpret translation syntax in a label', () => {
   );
 });
 
-test('omits the code from the notification of an address without one', () => {
+it('omits the code from the notification of an address without one', () => {
   expect(
     getNotificationBody({ ...approach, gateCode: '' }, 'imperial', english),
   ).toBe('500 ft away');

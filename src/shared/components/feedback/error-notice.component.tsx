@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../core/api/api-error';
-import { Notice } from '../../../shared/components';
+import { Notice } from './notice.component';
 
 /** Renders nothing for a null `error`. */
-export function RequestError({ error }: { error: Error | null }): ReactNode {
+export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
   if (!error) {
     return null;

@@ -4,7 +4,7 @@ import type { AddressRecord } from '../../address/store/address.types';
 import {
   hasSameFields,
   pickAddressFields,
-} from '../../address/store/address.util';
+} from '../../address/utils/address.util';
 import type { SyncConflict } from '../store/sync.slice';
 
 export type PushOutcome =

@@ -42,7 +42,7 @@ function advanceSeconds(seconds: number) {
 }
 
 describe('starting', () => {
-  test('shows no system prompt when the explanation is declined', async () => {
+  it('shows no system prompt when the explanation is declined', async () => {
     const { services } = await renderFirstLaunch();
 
     await pressButton('Start alerts');
@@ -52,7 +52,7 @@ describe('starting', () => {
     expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
   });
 
-  test('explains location, notifications and background location in order', async () => {
+  it('explains location, notifications and background location in order', async () => {
     const { services } = await renderFirstLaunch();
 
     await pressButton('Start alerts');
@@ -65,7 +65,7 @@ describe('starting', () => {
     expect(services.location.trackingMode).toBe('background');
   });
 
-  test('reads foreground-only when background location is denied', async () => {
+  it('reads foreground-only when background location is denied', async () => {
     const { services } = await renderFirstLaunch();
     services.notifier.permission = 'granted';
     services.location.promptResults.background = 'foreground';
@@ -80,7 +80,7 @@ describe('starting', () => {
 });
 
 describe('while monitoring', () => {
-  test('shows the nearest stop and its distance', async () => {
+  it('shows the nearest stop and its distance', async () => {
     await renderMonitoring();
 
     expect(
@@ -88,7 +88,7 @@ describe('while monitoring', () => {
     ).toHaveTextContent(/Maple Court· 640 ft/);
   });
 
-  test('stops on Stop', async () => {
+  it('stops on Stop', async () => {
     await renderMonitoring();
 
     await pressButton('Stop alerts');
@@ -96,7 +96,7 @@ describe('while monitoring', () => {
     expect(await screen.findByText('Alerts are off')).toBeOnTheScreen();
   });
 
-  test('says that it turned off after 12 hours', async () => {
+  it('says that it turned off after 12 hours', async () => {
     const app = await renderMonitoring();
     jest.setSystemTime(Date.now() + 12 * 60 * 60_000);
 
@@ -105,7 +105,7 @@ describe('while monitoring', () => {
     expect(screen.getByText('Turned off after 12 hours')).toBeOnTheScreen();
   });
 
-  test.each([
+  it.each([
     [{ permission: 'notAsked' }, /Allow location/],
     [{ permission: 'denied' }, /Location was denied/],
     [{ permission: 'blocked' }, /Location is blocked/],
@@ -122,7 +122,7 @@ describe('while monitoring', () => {
     },
   );
 
-  test('opens the system settings for a blocked permission', async () => {
+  it('opens the system settings for a blocked permission', async () => {
     const { services } = await renderMonitoring();
     await act(() => services.location.setStatus({ permission: 'blocked' }));
 
@@ -132,7 +132,7 @@ describe('while monitoring', () => {
     expect(services.links.settingsOpenCount).toBe(1);
   });
 
-  test('opens the system settings after the background prompt was refused', async () => {
+  it('opens the system settings after the background prompt was refused', async () => {
     const { services } = await renderMonitoring();
     services.location.promptResults.background = 'foreground';
     await act(() => services.location.setStatus({ permission: 'foreground' }));
@@ -145,7 +145,7 @@ describe('while monitoring', () => {
     expect(services.links.settingsOpenCount).toBe(1);
   });
 
-  test('turns background alerts back on from their notice', async () => {
+  it('turns background alerts back on from their notice', async () => {
     const { store, services } = await renderMonitoring();
     await act(async () =>
       store.dispatch(updateSettings({ backgroundAlerts: false })),
@@ -156,7 +156,7 @@ describe('while monitoring', () => {
     expect(services.location.trackingMode).toBe('background');
   });
 
-  test('reports denied notifications on resume', async () => {
+  it('reports denied notifications on resume', async () => {
     const { services } = await renderMonitoring();
     services.notifier.permission = 'denied';
 
@@ -165,7 +165,7 @@ describe('while monitoring', () => {
     expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
   });
 
-  test('reports no signal from 30 s without a fix until the next fix', async () => {
+  it('reports no signal from 30 s without a fix until the next fix', async () => {
     const app = await renderMonitoring();
 
     await advanceSeconds(30);
@@ -175,7 +175,7 @@ describe('while monitoring', () => {
     expect(screen.queryByText(/No GPS signal/)).not.toBeOnTheScreen();
   });
 
-  test('reports a silenced phone until "Speak anyway" is pressed', async () => {
+  it('reports a silenced phone until "Speak anyway" is pressed', async () => {
     const { services } = await renderMonitoring();
     services.speech.isDeviceSilenced = true;
 
@@ -186,7 +186,7 @@ describe('while monitoring', () => {
     expect(screen.queryByText(/Phone is silenced/)).not.toBeOnTheScreen();
   });
 
-  test('reports a speech failure', async () => {
+  it('reports a speech failure', async () => {
     const app = await renderMonitoring();
     jest.spyOn(app.services.speech, 'speak').mockRejectedValue(new Error());
 

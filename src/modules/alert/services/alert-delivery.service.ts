@@ -1,23 +1,23 @@
 import type { i18n as I18n } from 'i18next';
-import type { CoreServices } from '../../core/services';
-import type { AppStore } from '../../store';
-import { selectSettings } from '../settings/store/settings.selector';
+import type { CoreServices } from '../../../core/services';
+import type { AppStore } from '../../../store';
+import { selectSettings } from '../../settings/store/settings.selector';
 import {
   getAlertTitle,
   getNotificationBody,
   getSpeechText,
-} from './alert-text.util';
-import type { Alert, StopReason } from './alert.types';
+} from '../utils/alert-text.util';
+import type { Alert, StopReason } from '../alert.types';
 import { createSpeechQueue } from './speech-queue.service';
 import {
   deliveryStatusRead,
   inAppAlertShown,
   speechEnded,
-} from './store/alert-delivery.slice';
+} from '../store/alert-delivery.slice';
 import {
   selectAlertDelivery,
   selectIsSpeechMuted,
-} from './store/alert.selector';
+} from '../store/alert.selector';
 
 /** No method rejects: a failure of one output must not block the others. */
 export interface AlertDelivery {

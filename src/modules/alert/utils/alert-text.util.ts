@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { formatDistance, roundDistance, type Units } from '../../shared/geo';
-import type { Alert } from './alert.types';
+import { formatDistance, roundDistance, type Units } from '../../../shared/geo';
+import type { Alert } from '../alert.types';
 import { getSpokenCode } from './code-speech.util';
 
 export function getAlertTitle({ type, label }: Alert, t: TFunction): string {

@@ -59,6 +59,16 @@ it('shows skeleton rows, not the empty state, until the first pull ends', async 
   expect(screen.queryByText('No addresses yet')).toBeNull();
 });
 
+it('does not claim that there are no addresses when the first pull fails', async () => {
+  const phone = await createTestRuntime({ email: null });
+  phone.services.network.setOnline(false);
+  await phone.runtime.session.start(phone.api.createSession(TEST_EMAIL));
+
+  await renderApp(phone);
+
+  expect(screen.getByText('Waiting to download')).toBeOnTheScreen();
+});
+
 it('shows 640 ft as "640 ft" and 1.34 mi as "1.3 mi"', async () => {
   const { moveTo } = await renderList([640, 1.34 * 5280]);
 

@@ -1,4 +1,4 @@
-import type { AddressFields } from './address.types';
+import type { AddressFields } from '../store/address.types';
 
 export function pickAddressFields(source: AddressFields): AddressFields {
   return {

@@ -1,20 +1,20 @@
-import { createI18n } from '../../shared/i18n';
+import { createI18n } from '../../../shared/i18n';
 import { getSpokenCode } from './code-speech.util';
 
 const english = createI18n('en').t;
 const spanish = createI18n('es').t;
 
-test('spells "#0482*" in English', () => {
+it('spells "#0482*" in English', () => {
   expect(getSpokenCode('#0482*', english)).toBe('pound, 0, 4, 8, 2, star');
 });
 
-test('spells "#0482*" in Spanish', () => {
+it('spells "#0482*" in Spanish', () => {
   expect(getSpokenCode('#0482*', spanish)).toBe(
     'numeral, 0, 4, 8, 2, asterisco',
   );
 });
 
-test.each([
+it.each([
   ['KEY 12', 'KEY, 1, 2'],
   ['12 or 34', '1, 2, or, 3, 4'],
   ['Portón5', 'Portón, 5'],
@@ -23,10 +23,10 @@ test.each([
   expect(getSpokenCode(code, english)).toBe(expectedText);
 });
 
-test('spells a run of letters that has no vowel', () => {
+it('spells a run of letters that has no vowel', () => {
   expect(getSpokenCode('BX-7', english)).toBe('B, X, dash, 7');
 });
 
-test('omits separators', () => {
+it('omits separators', () => {
   expect(getSpokenCode('1, 2; (3)', english)).toBe('1, 2, 3');
 });

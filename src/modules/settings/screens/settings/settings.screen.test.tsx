@@ -4,12 +4,16 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { saveAndSync } from '../../../test/phone-actions';
-import { fillField, pressButton, renderApp } from '../../../test/render-app';
+import { saveAndSync } from '../../../../../test/phone-actions';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+} from '../../../../../test/render-app';
 import {
   createTestRuntime,
   type TestRuntime,
-} from '../../../test/test-runtime';
+} from '../../../../../test/test-runtime';
 
 async function openSettings(existingPhone?: TestRuntime) {
   const phone = existingPhone ?? (await createTestRuntime());

@@ -4,15 +4,15 @@ import {
   getNotificationTitles,
   getOffsetPosition,
   getSpokenTexts,
-} from '../../../test/driving';
-import { createTestRuntime } from '../../../test/test-runtime';
-import { updateSettings } from '../settings/store/settings.thunk';
-import { selectAlertDelivery } from './store/alert.selector';
+} from '../../../../test/driving';
+import { createTestRuntime } from '../../../../test/test-runtime';
+import { updateSettings } from '../../settings/store/settings.thunk';
+import { selectAlertDelivery } from '../store/alert.selector';
 
 const APPROACH_SPEECH =
   'Approaching Maple Court, 500 feet. Gate code: pound, 4, 8, 2, 1';
 
-test('speaks the gate code with the approach and with the arrival', async () => {
+it('speaks the gate code with the approach and with the arrival', async () => {
   const app = await createMonitoringRuntime();
 
   await driveThrough(app, [1056, 500, 90]);
@@ -23,7 +23,7 @@ test('speaks the gate code with the approach and with the arrival', async () => 
   ]);
 });
 
-test('speaks in the language and units of the app', async () => {
+it('speaks in the language and units of the app', async () => {
   const app = await createMonitoringRuntime();
   app.store.dispatch(updateSettings({ language: 'es', units: 'metric' }));
 
@@ -37,7 +37,7 @@ test('speaks in the language and units of the app', async () => {
   ]);
 });
 
-test('speaks one approach for ten stops behind one gate with one code', async () => {
+it('speaks one approach for ten stops behind one gate with one code', async () => {
   const stops = Array.from({ length: 10 }, (_, index) =>
     getOffsetPosition(-20 * index),
   );
@@ -49,7 +49,7 @@ test('speaks one approach for ten stops behind one gate with one code', async ()
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });
 
-test('skips speech when voice alerts are off', async () => {
+it('skips speech when voice alerts are off', async () => {
   const app = await createMonitoringRuntime();
   app.store.dispatch(updateSettings({ voiceEnabled: false }));
 
@@ -58,7 +58,7 @@ test('skips speech when voice alerts are off', async () => {
   expect(getSpokenTexts(app)).toEqual([]);
 });
 
-test('notifies without speech when the device is silenced', async () => {
+it('notifies without speech when the device is silenced', async () => {
   const app = await createMonitoringRuntime();
   app.services.speech.isDeviceSilenced = true;
 
@@ -68,7 +68,7 @@ test('notifies without speech when the device is silenced', async () => {
   expect(getSpokenTexts(app)).toEqual([]);
 });
 
-test('speaks on a silenced device when speakWhenSilenced is on', async () => {
+it('speaks on a silenced device when speakWhenSilenced is on', async () => {
   const app = await createMonitoringRuntime();
   app.services.speech.isDeviceSilenced = true;
   app.store.dispatch(updateSettings({ speakWhenSilenced: true }));
@@ -78,7 +78,7 @@ test('speaks on a silenced device when speakWhenSilenced is on', async () => {
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });
 
-test('speaks when notifications are denied', async () => {
+it('speaks when notifications are denied', async () => {
   const app = await createMonitoringRuntime();
   app.services.notifier.permission = 'denied';
 
@@ -87,7 +87,7 @@ test('speaks when notifications are denied', async () => {
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });
 
-test('falls back to the in-app alert when notify rejects', async () => {
+it('falls back to the in-app alert when notify rejects', async () => {
   const app = await createMonitoringRuntime();
   jest.spyOn(app.services.notifier, 'notify').mockRejectedValue(new Error());
 
@@ -98,7 +98,7 @@ test('falls back to the in-app alert when notify rejects', async () => {
   });
 });
 
-test('speaks the next alert after speak rejects', async () => {
+it('speaks the next alert after speak rejects', async () => {
   const app = await createMonitoringRuntime();
   jest.spyOn(app.services.speech, 'speak').mockRejectedValueOnce(new Error());
 
@@ -107,7 +107,7 @@ test('speaks the next alert after speak rejects', async () => {
   expect(getSpokenTexts(app)).toEqual([expect.stringContaining('Arrived')]);
 });
 
-test('delivers an alert when storage is full', async () => {
+it('delivers an alert when storage is full', async () => {
   const app = await createMonitoringRuntime();
   app.services.storage.remainingWriteCount = 0;
 
@@ -116,7 +116,7 @@ test('delivers an alert when storage is full', async () => {
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });
 
-test('delivers an alert while timers are paused', async () => {
+it('delivers an alert while timers are paused', async () => {
   const app = await createMonitoringRuntime();
   jest.useFakeTimers();
 
@@ -125,7 +125,7 @@ test('delivers an alert while timers are paused', async () => {
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });
 
-test('sends each test alert as a notification and as speech', async () => {
+it('sends each test alert as a notification and as speech', async () => {
   const app = await createTestRuntime();
 
   await app.runtime.alertMonitor.sendTestAlert();
@@ -135,7 +135,7 @@ test('sends each test alert as a notification and as speech', async () => {
   expect(getSpokenTexts(app)).toHaveLength(2);
 });
 
-test('requests the notification permission before the first test alert', async () => {
+it('requests the notification permission before the first test alert', async () => {
   const app = await createTestRuntime();
   app.services.notifier.permission = 'notAsked';
 

@@ -8,7 +8,7 @@ import { pressButton, renderApp } from '../../../../test/render-app';
 const PRIVATE_NOTES = 'Dog in the yard';
 
 describe('a pressed notification', () => {
-  test('opens its address', async () => {
+  it('opens its address', async () => {
     const app = await createMonitoringRuntime([
       { privateNotes: PRIVATE_NOTES },
     ]);
@@ -19,7 +19,7 @@ describe('a pressed notification', () => {
     expect(await screen.findByText(PRIVATE_NOTES)).toBeOnTheScreen();
   });
 
-  test('opens its address on a cold start', async () => {
+  it('opens its address on a cold start', async () => {
     const app = await createMonitoringRuntime([
       { privateNotes: PRIVATE_NOTES },
     ]);
@@ -30,7 +30,7 @@ describe('a pressed notification', () => {
     expect(await screen.findByText(PRIVATE_NOTES)).toBeOnTheScreen();
   });
 
-  test('says so when its address was deleted', async () => {
+  it('says so when its address was deleted', async () => {
     const app = await createMonitoringRuntime();
     await renderApp(app);
 
@@ -50,7 +50,7 @@ describe('the in-app alert', () => {
     await act(() => driveThrough(app, [500]));
   }
 
-  test('opens its address when notifications are denied', async () => {
+  it('opens its address when notifications are denied', async () => {
     await renderApproach('denied');
 
     await pressButton(/Approaching Maple Court/);
@@ -58,13 +58,13 @@ describe('the in-app alert', () => {
     expect(await screen.findByText(PRIVATE_NOTES)).toBeOnTheScreen();
   });
 
-  test('is absent when the notification was posted', async () => {
+  it('is absent when the notification was posted', async () => {
     await renderApproach('granted');
 
     expect(screen.queryByText('Approaching Maple Court')).not.toBeOnTheScreen();
   });
 
-  test('disappears after 30 s', async () => {
+  it('disappears after 30 s', async () => {
     await renderApproach('denied');
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));

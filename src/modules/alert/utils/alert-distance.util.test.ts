@@ -1,9 +1,9 @@
-import { createI18n } from '../../shared/i18n';
+import { createI18n } from '../../../shared/i18n';
 import { ALERT_DISTANCES_FT, formatAlertDistance } from './alert-distance.util';
 
 const { t } = createI18n('en');
 
-test('labels each option with its exact imperial distance', () => {
+it('labels each option with its exact imperial distance', () => {
   const labels = ALERT_DISTANCES_FT.map(distanceFt =>
     formatAlertDistance(distanceFt, 'imperial', t),
   );
@@ -13,7 +13,7 @@ test('labels each option with its exact imperial distance', () => {
   );
 });
 
-test('labels each option with a distinct metric distance', () => {
+it('labels each option with a distinct metric distance', () => {
   const labels = ALERT_DISTANCES_FT.map(distanceFt =>
     formatAlertDistance(distanceFt, 'metric', t),
   );

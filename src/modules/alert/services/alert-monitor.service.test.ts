@@ -3,14 +3,14 @@ import {
   driveThrough,
   getNotificationTitles,
   getOffsetPosition,
-} from '../../../test/driving';
+} from '../../../../test/driving';
 import {
   createTestRuntime,
   restartTestRuntime,
-} from '../../../test/test-runtime';
-import { selectPosition } from '../location/store/location.selector';
-import { updateSettings } from '../settings/store/settings.thunk';
-import { selectIsMonitoring, selectStopReason } from './store/alert.selector';
+} from '../../../../test/test-runtime';
+import { selectPosition } from '../../location/store/location.selector';
+import { updateSettings } from '../../settings/store/settings.thunk';
+import { selectIsMonitoring, selectStopReason } from '../store/alert.selector';
 
 const APPROACH = 'Approaching Maple Court';
 
@@ -26,7 +26,7 @@ async function flushPromises() {
 }
 
 describe('with monitoring off', () => {
-  test('updates the position without alerts', async () => {
+  it('updates the position without alerts', async () => {
     const app = await createMonitoringRuntime();
     await app.runtime.alertMonitor.stopMonitoring();
 
@@ -38,7 +38,7 @@ describe('with monitoring off', () => {
     expect(getNotificationTitles(app)).toEqual([]);
   });
 
-  test('stops GPS when the app leaves the foreground', async () => {
+  it('stops GPS when the app leaves the foreground', async () => {
     const { services } = await createTestRuntime();
     await flushPromises();
     expect(services.location.trackingMode).toBe('foreground');
@@ -49,7 +49,7 @@ describe('with monitoring off', () => {
     expect(services.location.trackingMode).toBe('off');
   });
 
-  test('does not start GPS while signed out', async () => {
+  it('does not start GPS while signed out', async () => {
     const { services } = await createTestRuntime({ email: null });
 
     await flushPromises();
@@ -59,7 +59,7 @@ describe('with monitoring off', () => {
 });
 
 describe('in the background', () => {
-  test('fires alerts', async () => {
+  it('fires alerts', async () => {
     const app = await createMonitoringRuntime();
     app.services.lifecycle.setForeground(false);
     await flushPromises();
@@ -69,7 +69,7 @@ describe('in the background', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test('fires alerts only while the app is open when background location is denied', async () => {
+  it('fires alerts only while the app is open when background location is denied', async () => {
     const app = await createMonitoringRuntime();
     await app.services.location.setStatus({ permission: 'foreground' });
 
@@ -83,7 +83,7 @@ describe('in the background', () => {
     expect(getNotificationTitles(app)).toEqual([APPROACH]);
   });
 
-  test('stops GPS when background alerts are off', async () => {
+  it('stops GPS when background alerts are off', async () => {
     const { store, services } = await createMonitoringRuntime();
     store.dispatch(updateSettings({ backgroundAlerts: false }));
 
@@ -95,7 +95,7 @@ describe('in the background', () => {
 });
 
 describe('on resume', () => {
-  test('applies a permission that was granted in the system settings', async () => {
+  it('applies a permission that was granted in the system settings', async () => {
     const { services } = await createMonitoringRuntime();
     await services.location.setStatus({ permission: 'foreground' });
     services.lifecycle.setForeground(false);
@@ -110,7 +110,7 @@ describe('on resume', () => {
     expect(services.location.trackingMode).toBe('background');
   });
 
-  test('retries tracking that failed to start', async () => {
+  it('retries tracking that failed to start', async () => {
     const { runtime, services } = await createTestRuntime();
     jest
       .spyOn(services.location, 'startBackgroundTracking')
@@ -125,7 +125,7 @@ describe('on resume', () => {
 });
 
 describe('after a restart', () => {
-  test('fires the next alert and repeats none, without a UI', async () => {
+  it('fires the next alert and repeats none, without a UI', async () => {
     const firstProcess = await createMonitoringRuntime();
     await driveThrough(firstProcess, [500]);
     firstProcess.services.lifecycle.setForeground(false);
@@ -140,7 +140,7 @@ describe('after a restart', () => {
     ]);
   });
 
-  test('handles a fix that arrives before the stored data has loaded', async () => {
+  it('handles a fix that arrives before the stored data has loaded', async () => {
     const firstProcess = await createMonitoringRuntime();
 
     const restart = restartTestRuntime(firstProcess);
@@ -149,7 +149,7 @@ describe('after a restart', () => {
     expect(getNotificationTitles(await restart)).toEqual([APPROACH]);
   });
 
-  test('limits background tracking to the rest of the 12 hours', async () => {
+  it('limits background tracking to the rest of the 12 hours', async () => {
     const firstProcess = await createMonitoringRuntime();
     advanceHours(11);
 
@@ -159,7 +159,7 @@ describe('after a restart', () => {
     expect(services.location.backgroundOptions?.timeoutMinutes).toBe(60);
   });
 
-  test('does not resume after 12 hours', async () => {
+  it('does not resume after 12 hours', async () => {
     const firstProcess = await createMonitoringRuntime();
     advanceHours(12);
 
@@ -171,7 +171,7 @@ describe('after a restart', () => {
 });
 
 describe('automatic stop', () => {
-  test('turns off with a notification on the first fix after 12 hours', async () => {
+  it('turns off with a notification on the first fix after 12 hours', async () => {
     const app = await createMonitoringRuntime();
     advanceHours(12);
 
@@ -183,7 +183,7 @@ describe('automatic stop', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     [12, 'timeout'],
     [1, 'interrupted'],
   ])(
@@ -198,7 +198,7 @@ describe('automatic stop', () => {
     },
   );
 
-  test('stops GPS with a notification when a 401 ends the session', async () => {
+  it('stops GPS with a notification when a 401 ends the session', async () => {
     const { runtime, services, api, userId } = await createMonitoringRuntime();
     api.revokeSessions(userId);
 
@@ -211,7 +211,7 @@ describe('automatic stop', () => {
     ]);
   });
 
-  test('stops GPS without a notification on sign-out', async () => {
+  it('stops GPS without a notification on sign-out', async () => {
     const { runtime, services } = await createMonitoringRuntime();
 
     await runtime.session.signOut();
@@ -222,7 +222,7 @@ describe('automatic stop', () => {
   });
 });
 
-test('discards the position when the permission is revoked', async () => {
+it('discards the position when the permission is revoked', async () => {
   const app = await createMonitoringRuntime();
   await driveThrough(app, [1056]);
 
@@ -231,7 +231,7 @@ test('discards the position when the permission is revoked', async () => {
   expect(selectPosition(app.store.getState())).toBeNull();
 });
 
-test('returns no current position for an outdated fix', async () => {
+it('returns no current position for an outdated fix', async () => {
   const { runtime, services } = await createTestRuntime();
   services.location.currentFix = {
     ...getOffsetPosition(0),

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { FEET_PER_MILE, formatDistance, type Units } from '../../shared/geo';
+import { FEET_PER_MILE, formatDistance, type Units } from '../../../shared/geo';
 
 export const ALERT_DISTANCES_FT = [
   100, 528, 1320, 2640, 3960, 5280, 7920, 10560,

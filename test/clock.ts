@@ -1,0 +1,4 @@
+/** Requires fake timers. */
+export function advanceMinutes(minutes: number) {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+}
