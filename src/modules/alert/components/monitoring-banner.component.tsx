@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -52,16 +52,21 @@ export function MonitoringBanner(): ReactNode {
         onPress={isMonitoring ? stopMonitoring : startMonitoring}
         style={[styles.toggle, isMonitoring && styles.activeToggle]}
       >
-        <AppText
+        <BannerText
           variant="action"
           color={isMonitoring ? 'banner' : 'onPrimary'}
           maxFontSizeMultiplier={1.4}
         >
           {t(`alert.banner.${action}`)}
-        </AppText>
+        </BannerText>
       </Touchable>
     </View>
   );
+}
+
+/** Limits font scaling, because the banner does not scroll away with the list. */
+function BannerText(props: ComponentProps<typeof AppText>): ReactNode {
+  return <AppText maxFontSizeMultiplier={1.4} {...props} />;
 }
 
 function BannerIcon({ isMonitoring }: { isMonitoring: boolean }): ReactNode {
@@ -81,10 +86,10 @@ function InactiveSummary(): ReactNode {
   const stopReason = useAppSelector(selectStopReason);
   return (
     <>
-      <AppText variant="rowTitle">{t('alert.banner.off')}</AppText>
-      <AppText variant="secondary" color="textSecondary">
+      <BannerText variant="rowTitle">{t('alert.banner.off')}</BannerText>
+      <BannerText variant="secondary" color="textSecondary">
         {t(`alert.banner.offHint.${stopReason ?? 'default'}`)}
-      </AppText>
+      </BannerText>
     </>
   );
 }
@@ -117,28 +122,32 @@ function ActiveSummary(): ReactNode {
 
   return (
     <>
-      <AppText variant="fieldLabel" color="onBanner">
+      <BannerText variant="fieldLabel" color="onBanner">
         {getCaption()}
-      </AppText>
+      </BannerText>
       {hasAccess && nearestStop ? (
         <View style={styles.stop}>
-          <AppText
+          <BannerText
             variant="rowTitle"
             color="onBanner"
             numberOfLines={1}
             style={styles.stopLabel}
           >
             {nearestStop.label}
-          </AppText>
-          <AppText variant="rowTitle" color="onBanner" style={styles.distance}>
+          </BannerText>
+          <BannerText
+            variant="rowTitle"
+            color="onBanner"
+            style={styles.distance}
+          >
             {`· ${distanceText}`}
-          </AppText>
+          </BannerText>
           <Icon name="chevron-forward" size={14} color="onBanner" />
         </View>
       ) : (
-        <AppText variant="rowTitle" color="onBanner">
+        <BannerText variant="rowTitle" color="onBanner">
           {getPlaceholder()}
-        </AppText>
+        </BannerText>
       )}
     </>
   );

@@ -84,7 +84,7 @@ export function PinField({
             onMarkerDragEnd={onMove}
           />
           <View style={styles.hint}>
-            <AppText variant="badge" color="link">
+            <AppText variant="badge" color="link" maxFontSizeMultiplier={1.2}>
               {t(pin ? 'address.editor.dragPin' : 'address.editor.tapMap')}
             </AppText>
           </View>
