@@ -64,7 +64,7 @@ test('a sync completes by itself after the server is killed', async ({
   await expectAllEditsSynced(phone, driver);
 });
 
-test('a sync completes by itself after the database restarts', async ({
+test('a sync completes by itself after a database outage', async ({
   backend,
   createDriver,
   openPhone,

@@ -5,12 +5,25 @@ import type {
   SharedEntry,
   User,
 } from '../../src/core/api/api.types';
+import type { components } from '../../src/core/api/schema.generated';
+import type { AddressFields } from '../../src/modules/address/store/address.types';
+
+type Schemas = components['schemas'];
+
+/** The fields of every request schema. Each route reads those of its own. */
+type RequestBody = Schemas['SignUpRequest'] &
+  Schemas['VerifyLinkRequest'] &
+  Schemas['AccountUpdate'] &
+  Schemas['PasswordUpdate'] &
+  Schemas['AddressWrite'] &
+  AddressFields &
+  Schemas['EntryCreate'];
 
 export interface ApiRequest {
   method: string;
   path: string;
   query: Record<string, string | number | undefined>;
-  body: any;
+  body: RequestBody;
   token: string | undefined;
 }
 
