@@ -3,6 +3,10 @@ import which from 'which';
 import { LANGUAGES } from './src/shared/i18n';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const SCREENSHOT_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
 
 function findChromium(): string {
   const executablePath =
@@ -33,14 +37,15 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', workers: 2 },
-    // One worker, so that no capture shows another test's shared entries.
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      workers: 1,
-      repeatEach: LANGUAGES.length,
-      timeout: 180_000,
-      use: { deviceScaleFactor: 2 },
-    },
+    // A project has one worker, and so one database in which no other test shares entries meanwhile.
+    ...LANGUAGES.flatMap(language =>
+      SCREENSHOT_VIEWPORTS.map(viewport => ({
+        name: `${language}-${viewport.width}x${viewport.height}`,
+        testDir: 'e2e/screenshots',
+        workers: 1,
+        timeout: 180_000,
+        use: { language, viewport, deviceScaleFactor: 2 },
+      })),
+    ),
   ],
 });

@@ -15,22 +15,25 @@ export interface Backend {
 }
 
 /** Starts the API and an SMTP catcher on free ports. Without `redisUrl`, jobs run inside the API. */
-export async function startBackend(redisUrl = ''): Promise<Backend> {
+export async function startBackend(
+  databaseUrl: string,
+  redisUrl = '',
+): Promise<Backend> {
   const apiPort = await getPort();
   const smtpPort = await getPort();
   const inboxPort = await getPort();
   const apiUrl = `http://127.0.0.1:${apiPort}`;
 
-  const databaseUrl = new URL(process.env.E2E_DATABASE_URL!);
+  const proxiedUrl = new URL(databaseUrl);
   const database = new TcpProxy(await getPort(), {
-    host: databaseUrl.hostname || 'localhost',
-    port: Number(databaseUrl.port || 5432),
+    host: proxiedUrl.hostname || 'localhost',
+    port: Number(proxiedUrl.port || 5432),
   });
-  databaseUrl.host = `127.0.0.1:${database.port}`;
+  proxiedUrl.host = `127.0.0.1:${database.port}`;
 
   const environment = {
     ...createServerEnvironment(apiPort, smtpPort),
-    DATABASE_URL: databaseUrl.href,
+    DATABASE_URL: proxiedUrl.href,
     PUBLIC_URL: apiUrl,
     REDIS_URL: redisUrl,
   };

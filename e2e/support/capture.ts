@@ -4,15 +4,11 @@ import type { TFunction } from 'i18next';
 import type { DriverSession } from '../../dev/demo/demo-api';
 import { DEMO_DRIVER, type DemoAddress } from '../../dev/demo/drivers';
 import type { ErrorCode } from '../../src/core/api/api.types';
-import { createI18n, LANGUAGES } from '../../src/shared/i18n';
+import { createI18n } from '../../src/shared/i18n';
 import { expect, test as baseTest } from './fixtures';
 import type { Phone } from './phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
 /** Sheets and the map animate in JavaScript, where Playwright cannot finish them early. */
 const ANIMATION_DURATION_MS = 600;
 
@@ -43,7 +39,7 @@ export const LONG_STOP: DemoAddress = {
 };
 
 interface CaptureFixtures {
-  /** Waits for `subject`, then saves the screen in each viewport and colour scheme. */
+  /** Waits for `subject`, then saves the screen in both colour schemes. */
   capture(name: string, subject: Locator): Promise<void>;
   /** A driver who has saved STOPS. */
   driver: DriverSession;
@@ -51,28 +47,22 @@ interface CaptureFixtures {
 }
 
 export const test = baseTest.extend<CaptureFixtures>({
-  // The project repeats each test once per language.
-  language: async ({}, provide, { repeatEachIndex }) =>
-    provide(LANGUAGES[repeatEachIndex]!),
   t: async ({ language }, provide) => provide(createI18n(language).t),
-  capture: async ({ language }, provide) => {
+  capture: async ({}, provide, { project }) => {
     await provide(async (name, subject) => {
       const page = subject.page();
       await expect(subject).toBeVisible();
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
-        await subject.evaluate(element =>
-          element.scrollIntoView({ block: 'nearest' }),
-        );
-        for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(() => new Promise(requestAnimationFrame));
-          const variant = `${language}-${colorScheme}-${viewport.width}x${viewport.height}`;
-          await page.screenshot({
-            path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`),
-          });
-        }
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await subject.evaluate(element =>
+        element.scrollIntoView({ block: 'nearest' }),
+      );
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        const variant = `${project.name}-${colorScheme}`;
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`),
+        });
       }
     });
   },

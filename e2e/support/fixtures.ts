@@ -16,6 +16,7 @@ import { createProxy } from '../../dev/preview/proxy';
 import type { DeviceState } from '../../dev/stand-ins/device';
 import { createI18n, type Language } from '../../src/shared/i18n';
 import { type Backend, startBackend } from './backend';
+import { copyDatabase, dropDatabase, getProcessDatabaseUrl } from './databases';
 import { Phone } from './phone';
 
 interface TestFixtures {
@@ -34,6 +35,7 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
+  databaseUrl: string;
   redisUrl: string;
   backend: Backend;
   previewUrl: string;
@@ -46,14 +48,24 @@ export function createEmail(): string {
   return `driver.${randomUUID().slice(0, 8)}@example.com`;
 }
 
-// Each worker has its own backend, so a test can kill its processes.
+// Each worker has its own database and backend, so a test can kill its processes.
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
   redisUrl: ['', { option: true, scope: 'worker' }],
 
+  databaseUrl: [
+    async ({}, provide) => {
+      const url = getProcessDatabaseUrl();
+      await copyDatabase(process.env.E2E_TEMPLATE_DATABASE_URL!, url);
+      await provide(url);
+      await dropDatabase(url);
+    },
+    { scope: 'worker' },
+  ],
+
   backend: [
-    async ({ redisUrl }, provide) => {
-      const backend = await startBackend(redisUrl);
+    async ({ databaseUrl, redisUrl }, provide) => {
+      const backend = await startBackend(databaseUrl, redisUrl);
       await provide(backend);
       await backend.stop();
     },

@@ -3,15 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'vite';
 import { loadDemoData } from '../../dev/demo/load-demo-data';
-import {
-  loadServerEnvFile,
-  prepareDatabase,
-  runServerCommand,
-} from '../../dev/server';
+import { loadServerEnvFile, prepareDatabase } from '../../dev/server';
 import { startBackend } from './backend';
+import { dropDatabase, getProcessDatabaseUrl } from './databases';
 
-async function loadDatabase(): Promise<void> {
-  const backend = await startBackend();
+async function loadDatabase(databaseUrl: string): Promise<void> {
+  const backend = await startBackend(databaseUrl);
   try {
     await loadDemoData(backend.apiUrl, backend.environment);
   } finally {
@@ -19,34 +16,29 @@ async function loadDatabase(): Promise<void> {
   }
 }
 
-/** Creates this run's database and preview build. Workers find them through the E2E_* variables. */
+/** Creates the template database and the preview build. Workers find them through the E2E_* variables. */
 export default async function setUpRun(): Promise<() => Promise<void>> {
   loadServerEnvFile();
-  const databaseUrl = new URL(
-    process.env.DATABASE_URL || 'postgresql://localhost',
+  const templateUrl = getProcessDatabaseUrl();
+  await prepareDatabase({ ...process.env, DATABASE_URL: templateUrl });
+  const previewDirectory = await mkdtemp(
+    path.join(tmpdir(), 'gatecue-preview-'),
   );
-  databaseUrl.pathname = `/gatecue_e2e_${process.pid}`;
-  const environment = { ...process.env, DATABASE_URL: databaseUrl.href };
-  await prepareDatabase(environment);
-  const outDir = await mkdtemp(path.join(tmpdir(), 'gatecue-preview-'));
-  process.env.E2E_DATABASE_URL = databaseUrl.href;
-  process.env.E2E_PREVIEW_DIRECTORY = outDir;
+  process.env.E2E_TEMPLATE_DATABASE_URL = templateUrl;
+  process.env.E2E_PREVIEW_DIRECTORY = previewDirectory;
 
   async function tearDownRun(): Promise<void> {
-    await rm(outDir, { recursive: true });
-    await runServerCommand(
-      ['python', path.join(__dirname, 'drop_database.py')],
-      environment,
-    );
+    await rm(previewDirectory, { recursive: true });
+    await dropDatabase(templateUrl);
   }
 
   try {
     await build({
       configFile: path.join(__dirname, '../../dev/vite.config.mts'),
       logLevel: 'error',
-      build: { outDir },
+      build: { outDir: previewDirectory },
     });
-    await loadDatabase();
+    await loadDatabase(templateUrl);
   } catch (error) {
     await tearDownRun();
     throw error;
