@@ -4,7 +4,7 @@ import type { Device, DeviceEvent, DeviceState } from '../stand-ins/device';
 import { getSignInDeepLink } from './mail';
 import { PositionControls } from './position-controls';
 
-const CHOICES = [
+const SELECT_FIELDS = [
   ['accuracyFt', 'Accuracy (ft)', [15, 30, 100, 200, 1000, 3000]],
   [
     'locationPermission',
@@ -19,7 +19,7 @@ const CHOICES = [
   ['promptAnswer', 'Answer to prompts', ['allow', 'denyBackground', 'deny']],
 ] as const;
 
-const SWITCHES = [
+const CHECKBOX_FIELDS = [
   ['isLocationEnabled', 'Location services'],
   ['isPrecise', 'Precise location'],
   ['hasGpsSignal', 'GPS signal'],
@@ -34,7 +34,7 @@ export function Panel({ device }: { device: Device }): ReactElement {
   const events = useSyncExternalStore(subscribe, () => device.events);
 
   // A phone's permissions change in its settings, so the app sees them on resume.
-  function changeChoice(changes: Partial<DeviceState>): void {
+  function updateSelectedOption(changes: Partial<DeviceState>): void {
     device.update(changes);
     if ('notificationPermission' in changes && state.isForeground) {
       device.update({ isForeground: false });
@@ -67,13 +67,13 @@ export function Panel({ device }: { device: Device }): ReactElement {
       <PositionControls device={device} position={state.position} />
       <section>
         <h2>Phone</h2>
-        {CHOICES.map(([key, label, options]) => (
+        {SELECT_FIELDS.map(([key, label, options]) => (
           <label key={key}>
             {label}
             <select
               value={state[key]}
               onChange={({ target }) =>
-                changeChoice({ [key]: options[target.selectedIndex] })
+                updateSelectedOption({ [key]: options[target.selectedIndex] })
               }
             >
               {options.map(option => (
@@ -82,7 +82,7 @@ export function Panel({ device }: { device: Device }): ReactElement {
             </select>
           </label>
         ))}
-        {SWITCHES.map(([key, label]) => (
+        {CHECKBOX_FIELDS.map(([key, label]) => (
           <label key={key}>
             {label}
             <input

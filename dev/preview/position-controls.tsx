@@ -48,7 +48,7 @@ export function PositionControls({
     setIsPlaying(!isPlaying);
   }
 
-  function moveTo(nextPosition: Coordinates): void {
+  function moveToPosition(nextPosition: Coordinates): void {
     setDrive([]);
     device.update({ position: nextPosition });
   }
@@ -56,7 +56,7 @@ export function PositionControls({
   function moveToTypedPosition(text: string): void {
     const [lat = NaN, lng = NaN] = text.split(',').map(parseFloat);
     if (text !== positionText && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
-      moveTo({ lat, lng });
+      moveToPosition({ lat, lng });
     }
   }
 
@@ -94,7 +94,9 @@ export function PositionControls({
       </label>
       <div className="row">
         <button onClick={togglePlayback}>{isPlaying ? 'Pause' : 'Play'}</button>
-        <button onClick={() => moveTo(START_POSITION)}>Reset position</button>
+        <button onClick={() => moveToPosition(START_POSITION)}>
+          Reset position
+        </button>
       </div>
     </section>
   );

@@ -46,12 +46,12 @@ export function TownDrawing({ center, scale }: TownDrawingProps): ReactElement {
   const column = Math.floor(gridCenter.x / TOWN_SIZE_FT);
   const row = Math.floor(gridCenter.y / TOWN_SIZE_FT);
 
-  function toPixels({ x, y }: Point): Point {
+  function getPixelPosition({ x, y }: Point): Point {
     return { x: (x - gridCenter.x) * scale, y: (gridCenter.y - y) * scale };
   }
 
   function drawTile(tileColumn: number, tileRow: number): ReactElement {
-    const origin = toPixels({
+    const origin = getPixelPosition({
       x: tileColumn * TOWN_SIZE_FT,
       y: tileRow * TOWN_SIZE_FT,
     });
@@ -96,7 +96,9 @@ export function TownDrawing({ center, scale }: TownDrawingProps): ReactElement {
     return BLOCK_CENTERS_FT.filter(
       (_, index) => (index + streetIndex) % blockInterval === 0,
     ).map(alongFt => {
-      const { x, y } = toPixels(getStreetPoint(axis, alongFt, offsetFt));
+      const { x, y } = getPixelPosition(
+        getStreetPoint(axis, alongFt, offsetFt),
+      );
       return (
         <text
           key={name + alongFt}

@@ -59,7 +59,10 @@ export function TownMap(props: MapViewProps): ReactElement {
   }
   useImperativeHandle(ref, () => ({ moveToRegion }));
 
-  function toPixels(coordinates: Coordinates): { left: number; top: number } {
+  function getPixelPosition(coordinates: Coordinates): {
+    left: number;
+    top: number;
+  } {
     const { x, y } = projectCoordinates(coordinates);
     return {
       left: size.width / 2 + (x - center.x) * scale,
@@ -123,7 +126,7 @@ export function TownMap(props: MapViewProps): ReactElement {
     }
   }
 
-  function zoomBy(factor: number): void {
+  function scaleRegion(factor: number): void {
     moveToRegion({
       ...region,
       latDelta: region.latDelta * factor,
@@ -144,8 +147,8 @@ export function TownMap(props: MapViewProps): ReactElement {
         onPointerDown={startGesture}
         onPointerMove={continueGesture}
         onPointerUp={endGesture}
-        onWheel={({ deltaY }) => zoomBy(1.002 ** deltaY)}
-        onDoubleClick={() => zoomBy(0.5)}
+        onWheel={({ deltaY }) => scaleRegion(1.002 ** deltaY)}
+        onDoubleClick={() => scaleRegion(0.5)}
       >
         <svg aria-hidden width={size.width} height={size.height}>
           <g transform={`translate(${size.width / 2} ${size.height / 2})`}>
@@ -156,13 +159,13 @@ export function TownMap(props: MapViewProps): ReactElement {
           <div
             className="radius"
             style={{
-              ...toPixels(circle.center),
+              ...getPixelPosition(circle.center),
               width: 2 * circle.radiusFt * scale,
             }}
           />
         )}
         {userPosition && (
-          <div className="user" style={toPixels(userPosition)} />
+          <div className="user" style={getPixelPosition(userPosition)} />
         )}
         {markers.map(marker => (
           <button
@@ -171,7 +174,9 @@ export function TownMap(props: MapViewProps): ReactElement {
             aria-label={marker.accessibilityLabel}
             className={marker.kind === 'cluster' ? 'cluster' : 'pin'}
             aria-current={marker.isSelected}
-            style={toPixels((marker.isDraggable && draggedPosition) || marker)}
+            style={getPixelPosition(
+              (marker.isDraggable && draggedPosition) || marker,
+            )}
           >
             {marker.kind === 'cluster' ? (
               marker.count

@@ -9,11 +9,17 @@ const STOP = {
   gateCode: '#4821',
 };
 const STOP_POSITION = locateAddress(STOP.street);
-const FIFTH_MILE_AWAY = moveNorth(STOP_POSITION, 1056);
-const APPROACH = expect.stringMatching(/^Approaching Maple Court: .*#4821/);
-const ARRIVAL = expect.stringMatching(/^Arrived at Maple Court: .*#4821/);
+const OUTSIDE_POSITION = moveNorth(STOP_POSITION, 1056);
+const APPROACH_TEXT = expect.stringMatching(
+  /^Approaching Maple Court: .*#4821/,
+);
+const ARRIVAL_TEXT = expect.stringMatching(/^Arrived at Maple Court: .*#4821/);
 
-async function moveTo(phone: Phone, distanceFt: number, accuracyFt = 30) {
+async function moveToDistance(
+  phone: Phone,
+  distanceFt: number,
+  accuracyFt = 30,
+) {
   await phone.updateDevice({
     position: moveNorth(STOP_POSITION, distanceFt),
     accuracyFt,
@@ -21,8 +27,12 @@ async function moveTo(phone: Phone, distanceFt: number, accuracyFt = 30) {
 }
 
 /** Also waits until the app has processed the fix. */
-async function driveTo(phone: Phone, distanceFt: number, accuracyFt = 30) {
-  await moveTo(phone, distanceFt, accuracyFt);
+async function driveToDistance(
+  phone: Phone,
+  distanceFt: number,
+  accuracyFt = 30,
+) {
+  await moveToDistance(phone, distanceFt, accuracyFt);
   await expect(phone.getRow(STOP.street)).toContainText(`${distanceFt} ft`);
 }
 
@@ -37,7 +47,7 @@ test.describe('with every permission granted', () => {
 
   test.beforeEach(async ({ createDriver, openPhone }) => {
     phone = await openPhone(await createDriver([STOP]), {
-      position: FIFTH_MILE_AWAY,
+      position: OUTSIDE_POSITION,
     });
     await expect(phone.getRow(STOP.street)).toContainText('0.2 mi');
     await phone.pressButton(t('alert.banner.startLabel'));
@@ -51,11 +61,11 @@ test.describe('with every permission granted', () => {
   });
 
   test('an approach gives one notification and speaks the gate code', async () => {
-    await driveTo(phone, 600);
-    await driveTo(phone, 500);
-    await driveTo(phone, 400);
+    await driveToDistance(phone, 600);
+    await driveToDistance(phone, 500);
+    await driveToDistance(phone, 400);
 
-    await expectNotifications(phone, [APPROACH]);
+    await expectNotifications(phone, [APPROACH_TEXT]);
     await expect
       .poll(() => phone.getEventTexts('speech'))
       .toEqual([
@@ -66,25 +76,25 @@ test.describe('with every permission granted', () => {
   });
 
   test('a fix at 90 ft with 30 ft accuracy gives the arrival alert', async () => {
-    await driveTo(phone, 500);
-    await driveTo(phone, 90, 30);
+    await driveToDistance(phone, 500);
+    await driveToDistance(phone, 90, 30);
 
-    await expectNotifications(phone, [APPROACH, ARRIVAL]);
+    await expectNotifications(phone, [APPROACH_TEXT, ARRIVAL_TEXT]);
   });
 
   test('a fix at 90 ft with 200 ft accuracy gives no arrival alert', async () => {
-    await driveTo(phone, 500);
-    await driveTo(phone, 90, 200);
-    await driveTo(phone, 300);
+    await driveToDistance(phone, 500);
+    await driveToDistance(phone, 90, 200);
+    await driveToDistance(phone, 300);
 
-    await expectNotifications(phone, [APPROACH]);
+    await expectNotifications(phone, [APPROACH_TEXT]);
   });
 
   test('an alert fires while the app is in the background', async () => {
     await phone.updateDevice({ isForeground: false });
-    await moveTo(phone, 500);
+    await moveToDistance(phone, 500);
 
-    await expectNotifications(phone, [APPROACH]);
+    await expectNotifications(phone, [APPROACH_TEXT]);
   });
 });
 
@@ -93,7 +103,7 @@ test('with background location denied, alerts fire only while the app is open', 
   openPhone,
 }) => {
   const phone = await openPhone(await createDriver([STOP]), {
-    position: FIFTH_MILE_AWAY,
+    position: OUTSIDE_POSITION,
     notificationPermission: 'granted',
     promptAnswer: 'denyBackground',
   });
@@ -103,9 +113,9 @@ test('with background location denied, alerts fire only while the app is open', 
   await expect(phone.getText('foreground only')).toBeVisible();
 
   await phone.updateDevice({ isForeground: false });
-  await moveTo(phone, 90);
-  await moveTo(phone, 500);
+  await moveToDistance(phone, 90);
+  await moveToDistance(phone, 500);
   await phone.updateDevice({ isForeground: true });
 
-  await expectNotifications(phone, [APPROACH]);
+  await expectNotifications(phone, [APPROACH_TEXT]);
 });
