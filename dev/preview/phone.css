@@ -19,6 +19,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Draws react-native-web's switch as a phone does: a white thumb inside the track. */
 div:has(> [role='switch']) {
   width: 48px !important;
