@@ -4,33 +4,35 @@ import {
 } from '../src/modules/address/store/address.selector';
 import { saveAddress } from '../src/modules/address/store/address.thunk';
 import type { AddressFields } from '../src/modules/address/store/address.types';
+import { selectSessionStatus } from '../src/modules/auth/store/session.selector';
 import { buildAddressFields } from './builders';
 import type { TestRuntime } from './test-runtime';
-
-export function synchronize(phone: TestRuntime) {
-  return phone.runtime.syncEngine.synchronize();
-}
-
-/** Saves a new address, or replaces the fields of `id`, and waits for the sync attempt. */
-export async function saveAndSync(
-  phone: TestRuntime,
-  { id, shared, ...fields }: Partial<AddressFields & SaveOptions> = {},
-) {
-  const savedId = await phone.store.dispatch(
-    saveAddress({ id, shared, fields: buildAddressFields(fields) }),
-  );
-  await synchronize(phone);
-  return savedId;
-}
 
 interface SaveOptions {
   id: string;
   shared: boolean;
 }
 
-export function reconnect(phone: TestRuntime) {
+export function runSync(phone: TestRuntime) {
+  return phone.runtime.syncEngine.synchronize();
+}
+
+/** Saves a new address, or replaces the fields of `id`, and waits for the sync attempt. */
+export async function saveAddressAndSync(
+  phone: TestRuntime,
+  { id, shared, ...fields }: Partial<AddressFields & SaveOptions> = {},
+) {
+  const savedId = await phone.store.dispatch(
+    saveAddress({ id, shared, fields: buildAddressFields(fields) }),
+  );
+  await runSync(phone);
+  return savedId;
+}
+
+/** Sets the phone online and waits for the sync run. */
+export function restoreNetwork(phone: TestRuntime) {
   phone.services.network.setOnline(true);
-  return synchronize(phone);
+  return runSync(phone);
 }
 
 export function getAddress(phone: TestRuntime, id: string) {
@@ -39,6 +41,10 @@ export function getAddress(phone: TestRuntime, id: string) {
 
 export function getAddresses(phone: TestRuntime) {
   return selectAddresses(phone.store.getState());
+}
+
+export function getSessionStatus(phone: TestRuntime) {
+  return selectSessionStatus(phone.store.getState());
 }
 
 export function getRequests(phone: TestRuntime, method: string) {
@@ -51,9 +57,11 @@ export function flushPromises() {
 }
 
 /** Delays the response to the next request with `method` until the returned function is called. */
-export function holdNextResponse(phone: TestRuntime, method: string) {
-  let release = () => {};
-  const whenReleased = new Promise<void>(resolve => (release = resolve));
+export function delayNextResponse(phone: TestRuntime, method: string) {
+  let releaseResponse = () => {};
+  const whenReleased = new Promise<void>(
+    resolve => (releaseResponse = resolve),
+  );
   phone.connection.intercept = async (request, forward) => {
     const response = forward();
     if (request.method === method) {
@@ -62,5 +70,5 @@ export function holdNextResponse(phone: TestRuntime, method: string) {
     }
     return response;
   };
-  return release;
+  return releaseResponse;
 }

@@ -6,9 +6,10 @@ import {
   getAddress,
   getAddresses,
   getRequests,
-  reconnect,
-  saveAndSync,
-  synchronize,
+  getSessionStatus,
+  restoreNetwork,
+  runSync,
+  saveAddressAndSync,
 } from '../../test/phone-actions';
 import {
   createTestRuntime,
@@ -20,7 +21,6 @@ import {
   deleteAddresses,
   saveAddress,
 } from '../modules/address/store/address.thunk';
-import { selectSessionStatus } from '../modules/auth/store/session.selector';
 import { addImportDrafts } from '../modules/import-export/store/import-draft.slice';
 import { selectSettings } from '../modules/settings/store/settings.selector';
 import { settingsChanged } from '../modules/settings/store/settings.slice';
@@ -36,14 +36,10 @@ async function createOfflinePhone() {
   return phone;
 }
 
-function getSessionStatus(phone: TestRuntime) {
-  return selectSessionStatus(phone.store.getState());
-}
-
 describe('restart', () => {
   it('opens the saved codes with no network', async () => {
     const phone = await createOfflinePhone();
-    const id = await saveAndSync(phone, { gateCode: '0482*' });
+    const id = await saveAddressAndSync(phone, { gateCode: '0482*' });
 
     const restarted = await restartTestRuntime(phone);
 
@@ -64,11 +60,11 @@ describe('restart', () => {
 
   it('keeps a pending delete', async () => {
     const phone = await createTestRuntime();
-    const id = await saveAndSync(phone);
+    const id = await saveAddressAndSync(phone);
     phone.services.network.setOnline(false);
     await phone.store.dispatch(deleteAddresses([id]));
 
-    await reconnect(await restartTestRuntime(phone));
+    await restoreNetwork(await restartTestRuntime(phone));
 
     expect(phone.api.getAddresses(phone.userId)).toEqual([]);
   });
@@ -136,14 +132,14 @@ describe('5,000 addresses of maximum length', () => {
     privateNotes: buildText(2000),
   });
 
-  async function createFullPhone() {
+  async function createPopulatedPhone() {
     const phone = await createOfflinePhone();
     await phone.store.dispatch(addAddresses(Array(5000).fill(fields)));
     return phone;
   }
 
-  it('reload after a restart', async () => {
-    const restarted = await restartTestRuntime(await createFullPhone());
+  it('are loaded after a restart', async () => {
+    const restarted = await restartTestRuntime(await createPopulatedPhone());
 
     const addresses = getAddresses(restarted);
     expect(addresses).toHaveLength(5000);
@@ -151,7 +147,7 @@ describe('5,000 addresses of maximum length', () => {
   });
 
   it('need no stored value over 1 MB', async () => {
-    const { values } = (await createFullPhone()).services.storage;
+    const { values } = (await createPopulatedPhone()).services.storage;
 
     const sizes = [...values.values()].map(value => Buffer.byteLength(value));
 
@@ -159,10 +155,10 @@ describe('5,000 addresses of maximum length', () => {
   });
 
   it('rewrite one value after one edit', async () => {
-    const phone = await restartTestRuntime(await createFullPhone());
+    const phone = await restartTestRuntime(await createPopulatedPhone());
     phone.services.storage.writes = [];
 
-    await saveAndSync(phone, { id: getAddresses(phone)[0]!.id });
+    await saveAddressAndSync(phone, { id: getAddresses(phone)[0]!.id });
 
     expect(phone.services.storage.writes).toHaveLength(1);
   });
@@ -184,7 +180,7 @@ describe('failed read', () => {
 
   it.each(Object.keys(faults))('overwrites nothing after %s', async name => {
     const phone = await createOfflinePhone();
-    await saveAndSync(phone);
+    await saveAddressAndSync(phone);
     faults[name]!(phone);
     const expectedValues = new Map(phone.services.storage.values);
 
@@ -198,7 +194,7 @@ describe('failed read', () => {
 
   it('loads the data when a retry succeeds', async () => {
     const phone = await createOfflinePhone();
-    await saveAndSync(phone);
+    await saveAddressAndSync(phone);
     phone.services.storage.failsReads = true;
     const restarted = await restartTestRuntime(phone);
 
@@ -212,11 +208,11 @@ describe('failed read', () => {
 describe('failed write', () => {
   it('rejects the save and restores the previous version', async () => {
     const phone = await createTestRuntime();
-    const id = await saveAndSync(phone, { gateCode: '1111' });
+    const id = await saveAddressAndSync(phone, { gateCode: '1111' });
     phone.services.storage.remainingWriteCount = 0;
 
     await expect(
-      saveAndSync(phone, { id, gateCode: '2222' }),
+      saveAddressAndSync(phone, { id, gateCode: '2222' }),
     ).rejects.toThrow();
 
     expect(getAddress(phone, id)?.gateCode).toBe('1111');
@@ -226,7 +222,7 @@ describe('failed write', () => {
     const phone = await createTestRuntime();
     phone.services.storage.remainingWriteCount = 0;
 
-    await saveAndSync(phone).catch(() => synchronize(phone));
+    await saveAddressAndSync(phone).catch(() => runSync(phone));
 
     expect(getRequests(phone, 'PUT')).toEqual([]);
   });
@@ -236,10 +232,10 @@ describe('failed write', () => {
     phone.services.storage.remainingWriteCount = 3;
     await phone.store
       .dispatch(addAddresses(Array(50).fill(buildAddressFields())))
-      .catch(() => synchronize(phone));
+      .catch(() => runSync(phone));
 
     phone.services.storage.remainingWriteCount = Infinity;
-    await synchronize(phone);
+    await runSync(phone);
 
     expect(getAddresses(await restartTestRuntime(phone))).toEqual([]);
   });
@@ -248,11 +244,11 @@ describe('failed write', () => {
     const phone = await createTestRuntime();
     phone.api.putAddress(phone.userId, {});
     phone.services.storage.remainingWriteCount = 0;
-    await synchronize(phone);
+    await runSync(phone);
     expect(selectSyncStatus(phone.store.getState()).hasWriteFailed).toBe(true);
 
     phone.services.storage.remainingWriteCount = Infinity;
-    await synchronize(phone);
+    await runSync(phone);
 
     expect(selectSyncStatus(phone.store.getState()).hasWriteFailed).toBe(false);
   });
@@ -265,7 +261,7 @@ describe('failed write', () => {
         phone.api.putAddress(phone.userId, {});
       }
       phone.services.storage.remainingWriteCount = writeCount;
-      await synchronize(phone);
+      await runSync(phone);
 
       phone.services.storage.remainingWriteCount = Infinity;
       const restarted = await restartTestRuntime(phone);

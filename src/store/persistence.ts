@@ -39,7 +39,8 @@ export function createPersistence({
   storage,
   resetUserData,
 }: PersistenceDependencies): Persistence {
-  let active: { persistor: Persistor; userStorage: UserStorage } | null = null;
+  let openStorage: { persistor: Persistor; userStorage: UserStorage } | null =
+    null;
 
   function reportWriteResult(hasWriteFailed: boolean): void {
     store.dispatch(syncStatusChanged({ hasWriteFailed }));
@@ -73,17 +74,20 @@ export function createPersistence({
       persistReducer(config, rootReducer) as unknown as Reducer<RootState>,
     );
     await new Promise<void>(resolve => {
-      active = { persistor: persistStore(store, null, resolve), userStorage };
+      openStorage = {
+        persistor: persistStore(store, null, resolve),
+        userStorage,
+      };
     });
   }
 
   async function flush(): Promise<void> {
-    if (!active) {
+    if (!openStorage) {
       throw new Error('flush requires an open user storage');
     }
-    const { persistor, userStorage } = active;
+    const { persistor, userStorage } = openStorage;
     try {
-      // `persistor.flush` hands over the state, but resolves even when the write fails.
+      // `persistor.flush` passes the state to `setItem`, but resolves even when the write fails.
       await Promise.all([persistor.flush(), userStorage.flush()]);
       reportWriteResult(false);
     } catch (error) {
@@ -94,7 +98,7 @@ export function createPersistence({
 
   async function close(): Promise<void> {
     const lastWrite = flush();
-    active = null;
+    openStorage = null;
     store.replaceReducer(rootReducer);
     resetUserData();
     await lastWrite.catch(() => undefined);

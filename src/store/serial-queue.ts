@@ -1,7 +1,7 @@
-export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Each task starts after the previous one settles. */
-export function createSerialQueue(): Enqueue {
+export function createSerialQueue(): EnqueueTask {
   let previousTask: Promise<unknown> = Promise.resolve();
   return task => {
     const result = previousTask.then(task);

@@ -7,8 +7,6 @@ import {
 } from '@reduxjs/toolkit';
 import { rootReducer, type RootState } from './root-reducer';
 
-export type { RootState };
-
 export interface ThunkDependencies {
   /** Resolves when the current state is on disk. Rejects when the write fails. */
   flushStorage(): Promise<void>;

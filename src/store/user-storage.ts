@@ -28,7 +28,7 @@ export function createUserStorage(
   userId: string,
 ): UserStorage {
   const keyPrefix = `user:${userId}:`;
-  const enqueue = createSerialQueue();
+  const enqueueWrite = createSerialQueue();
   let latestState: StoredState = {};
   let storedState: StoredState = {};
   /** Per slice. A shard stays here until its write succeeds, even if the change is reverted. */
@@ -120,9 +120,9 @@ export function createUserStorage(
     write(state) {
       // redux-persist reuses and mutates the object that it passes.
       latestState = { ...state };
-      return enqueue(writeChanges);
+      return enqueueWrite(writeChanges);
     },
-    flush: () => enqueue(writeChanges),
+    flush: () => enqueueWrite(writeChanges),
     remove,
   };
 }

@@ -46,9 +46,13 @@ export function createSession(state: ApiState, user: User): AuthResponse {
   return { token, user };
 }
 
-export function revokeSessions(state: ApiState, userId: string) {
+export function revokeSessions(
+  state: ApiState,
+  userId: string,
+  keptToken?: string,
+) {
   for (const [token, ownerId] of state.userIdsByToken) {
-    if (ownerId === userId) {
+    if (ownerId === userId && token !== keptToken) {
       state.userIdsByToken.delete(token);
     }
   }
@@ -93,6 +97,7 @@ export const accountRoutes: Routes = {
       ...createSession(state, user),
       passwordRemoved,
     };
+    state.passwordResetTokens.add(data.token);
     return { status: 200, data };
   },
 
@@ -111,11 +116,17 @@ export const accountRoutes: Routes = {
     return { status: 200, data: user };
   },
 
-  'PUT /account/password': ({ state, body, getUser }) => {
+  'PUT /account/password': ({ state, body, token = '', getUser }) => {
     const user = getUser();
-    if (state.passwordsByUserId.get(user.id) !== body.currentPassword) {
+    const needsCurrentPassword =
+      user.hasPassword && !state.passwordResetTokens.has(token);
+    if (
+      needsCurrentPassword &&
+      state.passwordsByUserId.get(user.id) !== body.currentPassword
+    ) {
       throw new ApiFailure(403, 'wrong_password');
     }
+    revokeSessions(state, user.id, token);
     state.passwordsByUserId.set(user.id, body.password);
     user.hasPassword = true;
     return { status: 204 };

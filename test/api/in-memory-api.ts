@@ -36,7 +36,7 @@ export class InMemoryApi {
       if (!handleRoute) {
         throw new ApiFailure(404, 'not_found');
       }
-      const getUser = () => this.authenticate(request.token);
+      const getUser = () => this.authenticateToken(request.token);
       return handleRoute({ ...request, state: this.state, id, getUser });
     } catch (error) {
       if (error instanceof ApiFailure) {
@@ -80,7 +80,7 @@ export class InMemoryApi {
       .filter(address => address.ownerId === ownerId);
   }
 
-  private authenticate(token = '') {
+  private authenticateToken(token = '') {
     const userId = this.state.userIdsByToken.get(token);
     const user = userId && this.state.users.get(userId);
     if (!user) {

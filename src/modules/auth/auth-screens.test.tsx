@@ -3,8 +3,8 @@ import { TEST_PASSWORD } from '../../../test/api/in-memory-api';
 import { createFakeServices } from '../../../test/fakes';
 import {
   getRequests,
-  saveAndSync,
-  synchronize,
+  runSync,
+  saveAddressAndSync,
 } from '../../../test/phone-actions';
 import { fillField, pressButton, renderApp } from '../../../test/render-app';
 import {
@@ -78,7 +78,7 @@ describe('Sign in', () => {
     await renderApp(phone);
     phone.api.revokeSessions(phone.userId);
 
-    await act(() => synchronize(phone));
+    await act(() => runSync(phone));
 
     await expectText(/Your session ended/);
   });
@@ -178,7 +178,7 @@ describe('magic link', () => {
 
   it('asks before switching to another account', async () => {
     const phone = await createTestRuntime();
-    await saveAndSync(phone, { label: 'Oak Hill' });
+    await saveAddressAndSync(phone, { label: 'Oak Hill' });
     await renderApp(phone);
 
     await openLink(phone, phone.api.createLinkToken('omar@example.com'));
@@ -230,7 +230,7 @@ describe('Change password', () => {
 describe('storage failure', () => {
   it('opens the addresses when Retry succeeds', async () => {
     const phone = await createTestRuntime();
-    await saveAndSync(phone, { label: 'Oak Hill' });
+    await saveAddressAndSync(phone, { label: 'Oak Hill' });
     phone.services.storage.failsReads = true;
     await renderApp(await restartTestRuntime(phone));
 
@@ -242,7 +242,7 @@ describe('storage failure', () => {
 
   it('replaces corrupt data with a download', async () => {
     const phone = await createTestRuntime();
-    await saveAndSync(phone, { label: 'Oak Hill' });
+    await saveAddressAndSync(phone, { label: 'Oak Hill' });
     phone.services.storage.values.set(`user:${phone.userId}:alert`, '{"trunca');
     await renderApp(await restartTestRuntime(phone));
 

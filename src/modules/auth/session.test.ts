@@ -1,11 +1,12 @@
 import { createFakeServices } from '../../../test/fakes';
 import {
+  delayNextResponse,
   flushPromises,
   getAddresses,
-  holdNextResponse,
-  reconnect,
-  saveAndSync,
-  synchronize,
+  getSessionStatus,
+  restoreNetwork,
+  runSync,
+  saveAddressAndSync,
 } from '../../../test/phone-actions';
 import {
   createTestRuntime,
@@ -14,13 +15,9 @@ import {
   type TestRuntime,
 } from '../../../test/test-runtime';
 import { selectIsMonitoring } from '../alert/store/alert.selector';
-import { selectSessionStatus, selectUser } from './store/session.selector';
+import { selectUser } from './store/session.selector';
 
 const OTHER_EMAIL = 'omar@example.com';
-
-function getStatus(phone: TestRuntime) {
-  return selectSessionStatus(phone.store.getState());
-}
 
 function getStoredKeys(phone: TestRuntime) {
   return [...phone.services.storage.values.keys()];
@@ -28,19 +25,19 @@ function getStoredKeys(phone: TestRuntime) {
 
 async function signIn(phone: TestRuntime, email: string) {
   await phone.runtime.session.start(phone.api.createSession(email));
-  await synchronize(phone);
+  await runSync(phone);
 }
 
 async function createPhoneWithPendingEdit() {
   const phone = await createTestRuntime();
   phone.services.network.setOnline(false);
-  await saveAndSync(phone, { gateCode: '0482*' });
+  await saveAddressAndSync(phone, { gateCode: '0482*' });
   return phone;
 }
 
 async function expireSession(phone: TestRuntime) {
   phone.api.revokeSessions(phone.userId);
-  await reconnect(phone);
+  await restoreNetwork(phone);
   await flushPromises();
 }
 
@@ -50,7 +47,7 @@ describe('401', () => {
 
     await expireSession(phone);
 
-    expect(getStatus(phone)).toBe('signedOut');
+    expect(getSessionStatus(phone)).toBe('signedOut');
     expect(phone.services.tokenStore.token).toBeNull();
   });
 
@@ -91,7 +88,7 @@ describe('401', () => {
     const otherPhone = await createTestRuntime({ api: phone.api });
     await otherPhone.runtime.session.deleteAccount();
 
-    await reconnect(phone);
+    await restoreNetwork(phone);
     await flushPromises();
 
     expect(getStoredKeys(phone)).toEqual([]);
@@ -100,16 +97,16 @@ describe('401', () => {
   it('for a replaced token does not end the new session', async () => {
     const phone = await createTestRuntime();
     phone.api.revokeSessions(phone.userId);
-    const release = holdNextResponse(phone, 'GET');
-    const whenSynchronized = synchronize(phone);
+    const releaseResponse = delayNextResponse(phone, 'GET');
+    const whenSynchronized = runSync(phone);
     await flushPromises();
     await phone.runtime.session.start(phone.api.createSession(TEST_EMAIL));
 
-    release();
+    releaseResponse();
     await whenSynchronized;
     await flushPromises();
 
-    expect(getStatus(phone)).toBe('signedIn');
+    expect(getSessionStatus(phone)).toBe('signedIn');
   });
 });
 
@@ -136,14 +133,14 @@ describe('sign-out', () => {
   it("discards a late pull of the previous user's addresses", async () => {
     const phone = await createTestRuntime();
     phone.api.putAddress(phone.userId, {});
-    const release = holdNextResponse(phone, 'GET');
-    synchronize(phone);
+    const releaseResponse = delayNextResponse(phone, 'GET');
+    runSync(phone);
     await flushPromises();
     await phone.runtime.session.signOut();
     await phone.runtime.session.start(phone.api.createSession(OTHER_EMAIL));
 
-    release();
-    await synchronize(phone);
+    releaseResponse();
+    await runSync(phone);
 
     expect(getAddresses(phone)).toEqual([]);
   });
@@ -154,11 +151,11 @@ describe('keychain', () => {
     const phone = await createPhoneWithPendingEdit();
     phone.services.tokenStore.failsReads = true;
     const restarted = await restartTestRuntime(phone);
-    await reconnect(restarted);
-    expect(getStatus(restarted)).toBe('signedIn');
+    await restoreNetwork(restarted);
+    expect(getSessionStatus(restarted)).toBe('signedIn');
 
     phone.services.tokenStore.failsReads = false;
-    await synchronize(restarted);
+    await runSync(restarted);
 
     expect(phone.api.getAddresses(phone.userId)).toHaveLength(1);
   });
@@ -191,12 +188,12 @@ describe('magic link', () => {
   it('keeps the session when verification revokes its token', async () => {
     const phone = await createTestRuntime();
     await phone.runtime.alertMonitor.startMonitoring();
-    const release = holdNextResponse(phone, 'POST');
+    const releaseResponse = delayNextResponse(phone, 'POST');
     const whenSignedIn = openLink(phone, TEST_EMAIL, false);
     await flushPromises();
-    await synchronize(phone);
+    await runSync(phone);
 
-    release();
+    releaseResponse();
     await whenSignedIn;
     await flushPromises();
 
@@ -219,7 +216,7 @@ describe('magic link', () => {
     const phone = await createPhoneWithPendingEdit();
     phone.services.network.isOnline = true;
     await openLink(phone, OTHER_EMAIL, true);
-    await synchronize(phone);
+    await runSync(phone);
     expect(phone.api.state.addressRows.size).toBe(0);
 
     await signIn(phone, TEST_EMAIL);

@@ -1,10 +1,10 @@
 import { createFakeServices } from '../../../test/fakes';
 import {
+  delayNextResponse,
   flushPromises,
   getRequests,
-  holdNextResponse,
-  reconnect,
-  synchronize,
+  restoreNetwork,
+  runSync,
 } from '../../../test/phone-actions';
 import {
   createTestRuntime,
@@ -17,7 +17,7 @@ import { updateSettings } from './store/settings.thunk';
 
 function changeSettings(phone: TestRuntime, changes: Partial<Settings>) {
   phone.store.dispatch(updateSettings(changes));
-  return synchronize(phone);
+  return runSync(phone);
 }
 
 function getSettings(phone: TestRuntime) {
@@ -62,8 +62,8 @@ it("merges an offline change with another phone's, also after a restart", async 
   await changeSettings(second, { appearance: 'dark' });
 
   const restarted = await restartTestRuntime(first);
-  await reconnect(restarted);
-  await synchronize(second);
+  await restoreNetwork(restarted);
+  await runSync(second);
 
   expect([getSettings(restarted), getSettings(second)]).toMatchObject([
     { units: 'metric', appearance: 'dark' },
@@ -73,12 +73,12 @@ it("merges an offline change with another phone's, also after a restart", async 
 
 it('keeps a change made while the previous one is in flight', async () => {
   const phone = await createTestRuntime();
-  const release = holdNextResponse(phone, 'PATCH');
+  const releaseResponse = delayNextResponse(phone, 'PATCH');
   changeSettings(phone, { appearance: 'dark' });
   await flushPromises();
 
   const whenSynchronized = changeSettings(phone, { appearance: 'light' });
-  release();
+  releaseResponse();
   await whenSynchronized;
 
   expect(getSettings(phone).appearance).toBe('light');

@@ -1,16 +1,14 @@
-import { getAddresses } from '../../../test/phone-actions';
+import { getAddresses, getSessionStatus } from '../../../test/phone-actions';
 import {
   createTestRuntime,
   type TestRuntime,
 } from '../../../test/test-runtime';
-import { selectSessionStatus } from '../auth/store/session.selector';
 
 function getSocket(phone: TestRuntime) {
   return phone.connection.sockets.at(-1)!;
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('sends the token in the first message', async () => {
   const phone = await createTestRuntime();
@@ -48,7 +46,7 @@ it('signs out when the socket of a revoked session closes', async () => {
   getSocket(phone).onClose(4401);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(selectSessionStatus(phone.store.getState())).toBe('signedOut');
+  expect(getSessionStatus(phone)).toBe('signedOut');
 });
 
 it('stays closed in the background', async () => {

@@ -1,10 +1,10 @@
 import {
+  delayNextResponse,
   flushPromises,
   getAddress,
-  holdNextResponse,
-  reconnect,
-  saveAndSync,
-  synchronize,
+  restoreNetwork,
+  runSync,
+  saveAddressAndSync,
 } from '../../../test/phone-actions';
 import {
   createTestRuntime,
@@ -19,14 +19,14 @@ const HOUR_MS = 3_600_000;
 /** Two phones of one user that have the same address. */
 async function createPhonePair({ shared = false } = {}) {
   const first = await createTestRuntime();
-  const id = await saveAndSync(first, { gateCode: '1111', shared });
+  const id = await saveAddressAndSync(first, { gateCode: '1111', shared });
   const second = await createTestRuntime({ api: first.api });
   return { first, second, id };
 }
 
-async function deleteAndSync(phone: TestRuntime, id: string) {
+async function deleteAddressAndSync(phone: TestRuntime, id: string) {
   await phone.store.dispatch(deleteAddresses([id]));
-  await synchronize(phone);
+  await runSync(phone);
 }
 
 function getConflictKinds(phone: TestRuntime) {
@@ -43,11 +43,11 @@ describe('an offline change that is older than the other phone’s', () => {
   it('loses an edit to an edit, and reports it', async () => {
     const { first, second, id } = await createPhonePair();
     first.services.network.setOnline(false);
-    await saveAndSync(first, { id, gateCode: '2222' });
+    await saveAddressAndSync(first, { id, gateCode: '2222' });
     advanceClock();
-    await saveAndSync(second, { id, gateCode: '3333' });
+    await saveAddressAndSync(second, { id, gateCode: '3333' });
 
-    await reconnect(first);
+    await restoreNetwork(first);
 
     expect(getAddress(first, id)?.gateCode).toBe('3333');
     expect(getConflictKinds(first)).toEqual(['editLostToEdit']);
@@ -56,11 +56,11 @@ describe('an offline change that is older than the other phone’s', () => {
   it('does not restore a deleted address, and reports it', async () => {
     const { first, second, id } = await createPhonePair();
     first.services.network.setOnline(false);
-    await saveAndSync(first, { id, gateCode: '2222' });
+    await saveAddressAndSync(first, { id, gateCode: '2222' });
     advanceClock();
-    await deleteAndSync(second, id);
+    await deleteAddressAndSync(second, id);
 
-    await reconnect(first);
+    await restoreNetwork(first);
 
     expect(getAddress(first, id)).toBeUndefined();
     expect(getConflictKinds(first)).toEqual(['editLostToDelete']);
@@ -69,11 +69,11 @@ describe('an offline change that is older than the other phone’s', () => {
   it('loses a delete to an edit, and reports it', async () => {
     const { first, second, id } = await createPhonePair();
     first.services.network.setOnline(false);
-    await deleteAndSync(first, id);
+    await deleteAddressAndSync(first, id);
     advanceClock();
-    await saveAndSync(second, { id, gateCode: '3333' });
+    await saveAddressAndSync(second, { id, gateCode: '3333' });
 
-    await reconnect(first);
+    await restoreNetwork(first);
 
     expect(getAddress(first, id)?.gateCode).toBe('3333');
     expect(getConflictKinds(first)).toEqual(['deleteLostToEdit']);
@@ -82,10 +82,10 @@ describe('an offline change that is older than the other phone’s', () => {
   it('is still reported after a restart', async () => {
     const { first, second, id } = await createPhonePair();
     first.services.network.setOnline(false);
-    await saveAndSync(first, { id, gateCode: '2222' });
+    await saveAddressAndSync(first, { id, gateCode: '2222' });
     advanceClock();
-    await deleteAndSync(second, id);
-    await reconnect(first);
+    await deleteAddressAndSync(second, id);
+    await restoreNetwork(first);
 
     const restarted = await restartTestRuntime(first);
 
@@ -95,19 +95,19 @@ describe('an offline change that is older than the other phone’s', () => {
 
 it('removes an address that another phone deleted', async () => {
   const { first, second, id } = await createPhonePair();
-  await deleteAndSync(second, id);
+  await deleteAddressAndSync(second, id);
 
-  await synchronize(first);
+  await runSync(first);
 
   expect(getAddress(first, id)).toBeUndefined();
 });
 
 it('restores a deleted address as private after a later edit', async () => {
   const { first, second, id } = await createPhonePair({ shared: true });
-  await deleteAndSync(second, id);
+  await deleteAddressAndSync(second, id);
   advanceClock();
 
-  await saveAndSync(first, { id, gateCode: '2222' });
+  await saveAddressAndSync(first, { id, gateCode: '2222' });
 
   expect(getAddress(first, id)).toMatchObject({
     gateCode: '2222',
@@ -118,25 +118,25 @@ it('restores a deleted address as private after a later edit', async () => {
 
 it('does not publish again from a phone that missed an unshare', async () => {
   const { first, second, id } = await createPhonePair({ shared: true });
-  await saveAndSync(second, { id, shared: false });
+  await saveAddressAndSync(second, { id, shared: false });
   advanceClock();
 
-  await saveAndSync(first, { id, privateNotes: 'Dog in the yard' });
+  await saveAddressAndSync(first, { id, privateNotes: 'Dog in the yard' });
 
   expect(first.api.state.entryRows.size).toBe(0);
 });
 
 it('does not overwrite a newer pending edit with a pull', async () => {
   const { first, second, id } = await createPhonePair();
-  await saveAndSync(second, { id, gateCode: '2222' });
-  const release = holdNextResponse(first, 'GET');
-  synchronize(first);
+  await saveAddressAndSync(second, { id, gateCode: '2222' });
+  const releaseResponse = delayNextResponse(first, 'GET');
+  runSync(first);
   await flushPromises();
   first.services.network.setOnline(false);
   advanceClock();
 
-  const whenSaved = saveAndSync(first, { id, gateCode: '3333' });
-  release();
+  const whenSaved = saveAddressAndSync(first, { id, gateCode: '3333' });
+  releaseResponse();
   await whenSaved;
 
   expect(getAddress(first, id)).toMatchObject({
@@ -147,12 +147,12 @@ it('does not overwrite a newer pending edit with a pull', async () => {
 
 it('does not remove a newer pending edit with a pulled deletion', async () => {
   const { first, second, id } = await createPhonePair();
-  await deleteAndSync(second, id);
+  await deleteAddressAndSync(second, id);
   advanceClock();
   first.connection.intercept = (request, forward) =>
     request.method === 'PUT' ? { status: 503 } : forward();
 
-  await saveAndSync(first, { id, gateCode: '2222' });
+  await saveAddressAndSync(first, { id, gateCode: '2222' });
 
   expect(getAddress(first, id)?.gateCode).toBe('2222');
 });
@@ -161,10 +161,10 @@ it('reports no conflict when a write is repeated after a lost response', async (
   const phone = await createTestRuntime();
   const { intercept } = phone.connection;
   phone.connection.intercept = (_request, forward) => forward() && null;
-  const id = await saveAndSync(phone);
+  const id = await saveAddressAndSync(phone);
   phone.connection.intercept = intercept;
 
-  await synchronize(phone);
+  await runSync(phone);
 
   expect(getAddress(phone, id)?.syncState).toBe('synced');
   expect(getConflictKinds(phone)).toEqual([]);
@@ -175,9 +175,9 @@ describe('clock', () => {
     const phone = await createTestRuntime();
     const serverTimeMs = Date.now() + HOUR_MS;
     phone.api.state.getTimeMs = () => serverTimeMs;
-    await synchronize(phone);
+    await runSync(phone);
 
-    const id = await saveAndSync(phone);
+    const id = await saveAddressAndSync(phone);
 
     const updatedAtMs = Date.parse(getAddress(phone, id)!.updatedAt);
     expect(Math.abs(updatedAtMs - serverTimeMs)).toBeLessThan(10_000);
@@ -185,11 +185,11 @@ describe('clock', () => {
 
   it('stamps an edit 1 ms after its previous version when the clock moves back', async () => {
     const phone = await createTestRuntime();
-    const id = await saveAndSync(phone);
+    const id = await saveAddressAndSync(phone);
     const previousMs = Date.parse(getAddress(phone, id)!.updatedAt);
     advanceClock(-60_000);
 
-    await saveAndSync(phone, { id, gateCode: '2222' });
+    await saveAddressAndSync(phone, { id, gateCode: '2222' });
 
     expect(Date.parse(getAddress(phone, id)!.updatedAt)).toBe(previousMs + 1);
   });
@@ -200,7 +200,7 @@ describe('clock', () => {
     phone.api.state.getTimeMs = () => serverTimeMs;
     advanceClock(HOUR_MS);
 
-    const id = await saveAndSync(phone);
+    const id = await saveAddressAndSync(phone);
 
     expect(Date.parse(getAddress(phone, id)!.updatedAt)).toBe(serverTimeMs);
     expect(getConflictKinds(phone)).toEqual([]);

@@ -3,8 +3,8 @@ import { InMemoryApi } from '../../../test/api/in-memory-api';
 import { buildAddressFields } from '../../../test/builders';
 import {
   getAddress,
-  reconnect,
-  synchronize,
+  restoreNetwork,
+  runSync,
 } from '../../../test/phone-actions';
 import {
   createTestRuntime,
@@ -20,7 +20,7 @@ const ADDRESS_IDS = [
   '00000000-0000-4000-8000-000000000002',
 ];
 const DAY_MS = 86_400_000;
-/** Small enough that no stamp is clamped, which would change its order. */
+/** Small enough that no timestamp is clamped, which would change its order. */
 const MAX_DRIFT_MS = 120_000;
 
 const operationArbitrary = fc.record({
@@ -57,14 +57,14 @@ class Simulation {
     this.api.state.pageSize = 1;
   }
 
-  async signIn() {
+  async signInPhones() {
     for (const index of this.skewsMs.keys()) {
       this.setPhoneClock(index);
       this.phones.push(await createTestRuntime({ api: this.api }));
     }
   }
 
-  async apply(operation: Operation) {
+  async applyOperation(operation: Operation) {
     const { kind, phoneIndex, addressId, network } = operation;
     const phone = this.phones[phoneIndex]!;
     this.serverTimeMs += operation.elapsedMs;
@@ -84,15 +84,15 @@ class Simulation {
     } else if (kind === 'restart') {
       this.phones[phoneIndex] = await restartTestRuntime(phone);
     }
-    await synchronize(this.phones[phoneIndex]!);
+    await runSync(this.phones[phoneIndex]!);
   }
 
   /** The first round pushes every write, and the second pulls it. */
-  async converge() {
+  async syncAllPhones() {
     for (const index of [0, 1, 2, 0, 1, 2]) {
       this.setPhoneClock(index);
       this.setNetwork(this.phones[index]!, 'online');
-      await reconnect(this.phones[index]!);
+      await restoreNetwork(this.phones[index]!);
     }
   }
 
@@ -138,7 +138,6 @@ class Simulation {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('converges three phones on the write with the latest updatedAt', async () => {
   const property = fc.asyncProperty(
@@ -146,12 +145,12 @@ it('converges three phones on the write with the latest updatedAt', async () => 
     fc.array(operationArbitrary, { maxLength: 30, size: 'max' }),
     async (skewsMs, operations) => {
       const simulation = new Simulation(skewsMs);
-      await simulation.signIn();
+      await simulation.signInPhones();
       for (const operation of operations) {
-        await simulation.apply(operation);
+        await simulation.applyOperation(operation);
       }
 
-      await simulation.converge();
+      await simulation.syncAllPhones();
 
       for (const id of ADDRESS_IDS) {
         const row = simulation.api.state.addressRows.get(id);

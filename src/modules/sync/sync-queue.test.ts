@@ -2,14 +2,14 @@ import { buildErrorResponse } from '../../../test/api/api-connection';
 import type { ApiResponse } from '../../../test/api/api-state';
 import { buildAddressFields } from '../../../test/builders';
 import {
+  delayNextResponse,
   flushPromises,
   getAddress,
   getAddresses,
   getRequests,
-  holdNextResponse,
-  reconnect,
-  saveAndSync,
-  synchronize,
+  restoreNetwork,
+  runSync,
+  saveAddressAndSync,
 } from '../../../test/phone-actions';
 import {
   createTestRuntime,
@@ -37,8 +37,6 @@ function failWrites({ connection }: TestRuntime, response: ApiResponse | null) {
   };
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('retryable failure', () => {
   it.each([
     ['a network error', null],
@@ -49,7 +47,7 @@ describe('retryable failure', () => {
     const phone = await createTestRuntime();
     failWrites(phone, response);
 
-    const id = await saveAndSync(phone, { label: 'Failing' });
+    const id = await saveAddressAndSync(phone, { label: 'Failing' });
 
     expect(getAddress(phone, id)?.syncState).toBe('pending');
   });
@@ -58,14 +56,14 @@ describe('retryable failure', () => {
     ['on reconnect', phone => phone.services.network.setOnline(true)],
     ['on foreground', phone => phone.services.lifecycle.setForeground(true)],
     ['after a backoff delay', () => jest.advanceTimersByTimeAsync(60_000)],
-  ])('retries %s', async (_name, trigger) => {
+  ])('retries %s', async (_name, triggerRetry) => {
     jest.useFakeTimers();
     const phone = await createTestRuntime();
-    const recover = failWrites(phone, null);
-    const id = await saveAndSync(phone, { label: 'Failing' });
-    recover();
+    const restoreWrites = failWrites(phone, null);
+    const id = await saveAddressAndSync(phone, { label: 'Failing' });
+    restoreWrites();
 
-    await trigger(phone);
+    await triggerRetry(phone);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getAddress(phone, id)?.syncState).toBe('synced');
@@ -74,7 +72,7 @@ describe('retryable failure', () => {
   it('retries at start', async () => {
     const phone = await createTestRuntime();
     failWrites(phone, null);
-    const id = await saveAndSync(phone, { label: 'Failing' });
+    const id = await saveAddressAndSync(phone, { label: 'Failing' });
 
     const restarted = await restartTestRuntime(phone);
 
@@ -85,7 +83,7 @@ describe('retryable failure', () => {
     jest.useFakeTimers();
     const phone = await createTestRuntime();
     failWrites(phone, { status: 429, headers: { 'retry-after': '120' } });
-    await saveAndSync(phone, { label: 'Failing' });
+    await saveAddressAndSync(phone, { label: 'Failing' });
     phone.connection.requests = [];
 
     await jest.advanceTimersByTimeAsync(119_000);
@@ -114,7 +112,7 @@ describe('retryable failure', () => {
     expect(selectPendingCount(phone.store.getState())).toBe(0);
   });
 
-  it('gives up on a request after 10 s', async () => {
+  it('has a request timeout of 10 s', async () => {
     const { runtime } = await createTestRuntime();
 
     expect(runtime.apiClient.defaults.timeout).toBe(10_000);
@@ -126,7 +124,7 @@ describe('rejected write', () => {
     const phone = await createTestRuntime();
     failWrites(phone, VALIDATION_ERROR);
 
-    const id = await saveAndSync(phone, { label: 'Failing' });
+    const id = await saveAddressAndSync(phone, { label: 'Failing' });
 
     expect(getAddress(phone, id)).toMatchObject({
       syncState: 'error',
@@ -136,14 +134,14 @@ describe('rejected write', () => {
 
   it('is sent again only on Retry', async () => {
     const phone = await createTestRuntime();
-    const recover = failWrites(phone, VALIDATION_ERROR);
-    const id = await saveAndSync(phone, { label: 'Failing' });
-    recover();
-    await synchronize(phone);
+    const restoreWrites = failWrites(phone, VALIDATION_ERROR);
+    const id = await saveAddressAndSync(phone, { label: 'Failing' });
+    restoreWrites();
+    await runSync(phone);
     expect(getAddress(phone, id)?.syncState).toBe('error');
 
     phone.store.dispatch(retrySync(id));
-    await synchronize(phone);
+    await runSync(phone);
 
     expect(getAddress(phone, id)?.syncState).toBe('synced');
   });
@@ -158,7 +156,7 @@ describe('rejected write', () => {
       await phone.store.dispatch(
         addAddresses(labels.map(label => buildAddressFields({ label }))),
       );
-      await synchronize(phone);
+      await runSync(phone);
 
       expect(phone.api.getAddresses(phone.userId)).toHaveLength(50);
     },
@@ -167,15 +165,15 @@ describe('rejected write', () => {
 
 it('keeps an edit pending when its previous version is acknowledged', async () => {
   const phone = await createTestRuntime();
-  const release = holdNextResponse(phone, 'PUT');
+  const releaseResponse = delayNextResponse(phone, 'PUT');
   const id = await phone.store.dispatch(
     saveAddress({ fields: buildAddressFields({ gateCode: '1111' }) }),
   );
   await flushPromises();
   phone.services.network.setOnline(false);
 
-  const whenSaved = saveAndSync(phone, { id, gateCode: '2222' });
-  release();
+  const whenSaved = saveAddressAndSync(phone, { id, gateCode: '2222' });
+  releaseResponse();
   await whenSaved;
 
   expect(getAddress(phone, id)).toMatchObject({
@@ -191,7 +189,7 @@ it('pulls every page', async () => {
     phone.api.putAddress(phone.userId, {});
   }
 
-  await synchronize(phone);
+  await runSync(phone);
 
   expect(getAddresses(phone)).toHaveLength(5);
 });
@@ -199,21 +197,21 @@ it('pulls every page', async () => {
 describe('sharing', () => {
   it('omits `shared` from an edit that did not change it', async () => {
     const phone = await createTestRuntime();
-    const id = await saveAndSync(phone, { shared: true });
+    const id = await saveAddressAndSync(phone, { shared: true });
 
-    await saveAndSync(phone, { id, privateNotes: 'Dog in the yard' });
+    await saveAddressAndSync(phone, { id, privateNotes: 'Dog in the yard' });
 
     expect(getRequests(phone, 'PUT').at(-1)?.body).not.toHaveProperty('shared');
   });
 
   it('keeps an offline share change through a later edit', async () => {
     const phone = await createTestRuntime();
-    const id = await saveAndSync(phone);
+    const id = await saveAddressAndSync(phone);
     phone.services.network.setOnline(false);
     await phone.store.dispatch(setAddressShared({ id, shared: true }));
-    await saveAndSync(phone, { id, gateCode: '2222' });
+    await saveAddressAndSync(phone, { id, gateCode: '2222' });
 
-    await reconnect(phone);
+    await restoreNetwork(phone);
 
     expect(getAddress(phone, id)).toMatchObject({
       shared: true,

@@ -1,13 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/api/api-connection';
 import { createFakeServices } from '../../../test/fakes';
-import { reconnect, saveAndSync } from '../../../test/phone-actions';
+import {
+  restoreNetwork,
+  saveAddressAndSync,
+} from '../../../test/phone-actions';
 import { fillField, pressButton, renderApp } from '../../../test/render-app';
 import { createTestRuntime } from '../../../test/test-runtime';
 
 it('shows an offline edit as pending, and as synced after reconnecting', async () => {
   const phone = await createTestRuntime();
-  await saveAndSync(phone);
+  await saveAddressAndSync(phone);
   phone.services.network.setOnline(false);
   await renderApp(phone);
 
@@ -25,8 +28,8 @@ it('shows an offline edit as pending, and as synced after reconnecting', async (
 it('sends the pending changes when Retry is pressed in the banner', async () => {
   const phone = await createTestRuntime();
   phone.services.network.setOnline(false);
-  await saveAndSync(phone);
-  await saveAndSync(phone);
+  await saveAddressAndSync(phone);
+  await saveAddressAndSync(phone);
   await renderApp(phone);
   await screen.findByText('2 changes waiting to sync');
 
@@ -55,7 +58,7 @@ it('shows the reason for a rejected address on its detail', async () => {
     request.method === 'PUT'
       ? buildErrorResponse(422, 'validation_failed')
       : forward();
-  await saveAndSync(phone);
+  await saveAddressAndSync(phone);
   await renderApp(phone);
 
   await pressButton(/Maple Court/);
@@ -68,12 +71,12 @@ it('shows the reason for a rejected address on its detail', async () => {
 it('tells the driver when an edit lost to another phone', async () => {
   const phone = await createTestRuntime();
   phone.services.network.setOnline(false);
-  const id = await saveAndSync(phone, { gateCode: '1111' });
+  const id = await saveAddressAndSync(phone, { gateCode: '1111' });
   const updatedAt = new Date(Date.now() + 1000).toISOString();
   phone.api.putAddress(phone.userId, { id, gateCode: '2222', updatedAt });
   await renderApp(phone);
 
-  await act(() => reconnect(phone));
+  await act(() => restoreNetwork(phone));
 
   expect(
     await screen.findByText('Your edit was replaced by a newer one.'),

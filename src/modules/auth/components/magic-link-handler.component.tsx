@@ -97,7 +97,7 @@ export function MagicLinkHandler(): ReactNode {
           title={t('auth.link.failedTitle')}
           message={t(`errors.${prompt.errorCode}`)}
           confirmLabel={t('common.retry')}
-          onConfirm={prompt.retry}
+          onConfirm={prompt.retrySignIn}
           onClose={closePrompt}
         />
       );

@@ -15,7 +15,7 @@ export type LinkPrompt =
     }
   | { kind: 'passwordRemoved' }
   | { kind: 'invalid' }
-  | { kind: 'failed'; errorCode: AppErrorCode; retry(): void };
+  | { kind: 'failed'; errorCode: AppErrorCode; retrySignIn(): void };
 
 interface MagicLinkSignIn {
   prompt: LinkPrompt | null;
@@ -52,7 +52,7 @@ export function useMagicLinkSignIn(): MagicLinkSignIn {
       setPrompt(
         errorCode === 'link_invalid' || errorCode === 'validation_failed'
           ? { kind: 'invalid' }
-          : { kind: 'failed', errorCode, retry: () => signIn(token) },
+          : { kind: 'failed', errorCode, retrySignIn: () => signIn(token) },
       );
     }
   }

@@ -51,7 +51,7 @@ interface SessionManagerDependencies {
   onSessionEnding(isInvoluntary: boolean): Promise<void>;
 }
 
-interface EndOptions {
+interface SessionEndOptions {
   reason: SessionEndReason | null;
   keepsData: boolean;
   isInvoluntary: boolean;
@@ -65,9 +65,9 @@ export function createSessionManager({
   onSessionEnding,
 }: SessionManagerDependencies): SessionManager {
   // Transitions never interleave, so a 401 cannot end a session that is starting.
-  const enqueue = createSerialQueue();
+  const enqueueTransition = createSerialQueue();
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     if (isSignedIn()) {
       return;
     }
@@ -95,18 +95,18 @@ export function createSessionManager({
     store.dispatch(sessionStarted());
   }
 
-  async function start(session: AuthResponse): Promise<void> {
+  async function startSession(session: AuthResponse): Promise<void> {
     if (isAnotherUserSignedIn(session.user)) {
       await signOut({ keepsData: selectUnsyncedCount(store.getState()) > 0 });
     }
     await sessionStorage.save(session);
-    await restore();
+    await restoreSession();
     if (isSignedIn()) {
       store.dispatch(accountReceived(session.user));
     }
   }
 
-  async function endSession(options: EndOptions): Promise<void> {
+  async function endSession(options: SessionEndOptions): Promise<void> {
     const user = selectUser(store.getState());
     await onSessionEnding(options.isInvoluntary);
     store.dispatch(sessionEnded(options.reason));
@@ -120,18 +120,18 @@ export function createSessionManager({
   async function signOut({ keepsData }: { keepsData: boolean }): Promise<void> {
     const token = await sessionStorage.readToken().catch(() => null);
     if (token) {
-      revokeInBackground(token);
+      revokeSessionInBackground(token);
     }
     await endSession({ reason: null, keepsData, isInvoluntary: false });
   }
 
   /** Sign-out works offline: a session that is not revoked expires on the server. */
-  function revokeInBackground(token: string): void {
+  function revokeSessionInBackground(token: string): void {
     revokeSession(apiClient, token).catch(() => undefined);
   }
 
   async function startLinkSession(session: AuthResponse): Promise<void> {
-    await start(session);
+    await startSession(session);
     store.dispatch(linkAccepted());
   }
 
@@ -144,21 +144,21 @@ export function createSessionManager({
   }
 
   return {
-    restore: () => enqueue(restore),
+    restore: () => enqueueTransition(restoreSession),
 
     resetStoredData: () =>
-      enqueue(async () => {
+      enqueueTransition(async () => {
         const user = await sessionStorage.readUser().catch(() => null);
         await (user ? persistence.remove(user.id) : sessionStorage.clear());
-        await restore();
+        await restoreSession();
       }),
 
-    start: session => enqueue(() => start(session)),
+    start: session => enqueueTransition(() => startSession(session)),
 
     async signInWithLink(linkToken, confirmSwitch) {
       // Verification can revoke this phone's token. The resulting 401 waits in
       // the queue until the new token has replaced it.
-      const { session, needsSwitch } = await enqueue(async () => {
+      const { session, needsSwitch } = await enqueueTransition(async () => {
         const response = await verifyMagicLink(apiClient, linkToken);
         const isAnotherUser = isAnotherUserSignedIn(response.user);
         if (!isAnotherUser) {
@@ -170,17 +170,17 @@ export function createSessionManager({
         return session;
       }
       if (!(await confirmSwitch(session.user))) {
-        revokeInBackground(session.token);
+        revokeSessionInBackground(session.token);
         return null;
       }
-      await enqueue(() => startLinkSession(session));
+      await enqueueTransition(() => startLinkSession(session));
       return session;
     },
 
-    signOut: () => enqueue(() => signOut({ keepsData: false })),
+    signOut: () => enqueueTransition(() => signOut({ keepsData: false })),
 
     deleteAccount: () =>
-      enqueue(async () => {
+      enqueueTransition(async () => {
         await deleteAccount(apiClient);
         await endSession({
           reason: 'accountDeleted',
@@ -190,7 +190,7 @@ export function createSessionManager({
       }),
 
     handleUnauthorized: (token, code) =>
-      enqueue(async () => {
+      enqueueTransition(async () => {
         if (token === (await sessionStorage.readToken())) {
           const isDeleted = code === 'account_deleted';
           await endSession({

@@ -39,7 +39,7 @@ export function DisplayNameSheet({
       updateAccount(apiClient, values),
   });
   // A callback of `mutate` does not run after an unmount, so it cannot reach another user's state.
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     request.mutate(values, {
       onSuccess(user) {
         dispatch(accountReceived(user));
@@ -55,7 +55,7 @@ export function DisplayNameSheet({
       title={t('settings.displayName.title')}
       confirmLabel={t('settings.displayName.save')}
       isLoading={request.isPending}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onClose={onClose}
     >
       <DisplayNameField
@@ -63,7 +63,7 @@ export function DisplayNameSheet({
         control={form.control}
         name="displayName"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice error={request.error} />
     </ConfirmSheet>

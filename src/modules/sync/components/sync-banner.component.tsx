@@ -10,7 +10,7 @@ import {
 } from '../store/sync.selector';
 import { retrySync } from '../store/sync.thunk';
 
-/** A smaller upload ends so soon that a banner would only make the list jump. */
+/** A smaller upload ends so soon that a banner would only shift the list. */
 const MIN_VISIBLE_UPLOAD_COUNT = 10;
 
 /** Renders nothing while sync needs no attention. */

@@ -23,14 +23,14 @@ export function createSyncEngine(
   dependencies: Omit<SyncContext, 'signal'>,
 ): SyncEngine {
   const { store } = dependencies;
-  const enqueue = createSerialQueue();
+  const enqueueRun = createSerialQueue();
   let abortController: AbortController | null = null;
   let queuedRun: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function synchronize(): Promise<void> {
-    queuedRun ??= enqueue(async () => {
+    queuedRun ??= enqueueRun(async () => {
       queuedRun = null;
       if (abortController) {
         await runSync(abortController.signal);

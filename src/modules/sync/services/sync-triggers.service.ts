@@ -44,8 +44,12 @@ export function startSyncTriggers({
     }),
     network.onChange(isOnline => {
       store.dispatch(syncStatusChanged({ isOnline }));
-      // A socket does not notice that its network is gone.
-      return isOnline ? resumeSync() : eventStream.disconnect();
+      if (isOnline) {
+        resumeSync();
+      } else {
+        // A socket emits no close event when its network is lost.
+        eventStream.disconnect();
+      }
     }),
     lifecycle.onChange(isForeground =>
       isForeground ? resumeSync() : eventStream.disconnect(),

@@ -18,7 +18,7 @@ export function useStorageErrorViewModel(): StorageErrorViewModel {
   const { session, store } = useRuntime();
   const [isResetSheetVisible, setResetSheetVisible] = useState(false);
   const recovery = useMutation({
-    mutationFn: (recover: () => Promise<void>) => recover(),
+    mutationFn: (loadData: () => Promise<void>) => loadData(),
     onSettled() {
       if (selectSessionStatus(store.getState()) === 'storageFailed') {
         showToast(t('auth.storageError.stillFailing'), 'error');

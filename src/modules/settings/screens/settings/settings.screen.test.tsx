@@ -4,7 +4,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { saveAndSync } from '../../../../../test/phone-actions';
+import { saveAddressAndSync } from '../../../../../test/phone-actions';
 import {
   fillField,
   pressButton,
@@ -91,7 +91,7 @@ it('says on the Privacy page that location history is never kept', async () => {
 it('warns before a sign-out discards a pending edit', async () => {
   const phone = await createTestRuntime();
   phone.services.network.setOnline(false);
-  await saveAndSync(phone);
+  await saveAddressAndSync(phone);
   await openSettings(phone);
 
   await pressButton('Sign out');
