@@ -12,6 +12,9 @@ import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
 import { TextButton } from '../button/text-button.component';
 
+/** An action that would leave less width than this wraps below the message. */
+const MIN_CONTENT_WIDTH = 200;
+
 interface NoticeProps {
   icon: IconName;
   message: string;
@@ -36,10 +39,12 @@ export function Notice({
         { backgroundColor: colors[background], borderColor: colors.border },
       ]}
     >
-      <Icon name={icon} color={foreground} />
-      <AppText variant="secondary" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon name={icon} color={foreground} />
+        <AppText variant="secondary" color={foreground} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
         <TextButton {...action} color={foreground} style={styles.action} />
       )}
@@ -50,13 +55,23 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%' },
+  content: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+  action: { maxWidth: '100%' },
 });

@@ -33,10 +33,6 @@ export function FormTextField<Values extends FieldValues, Output>({
         field.onChange(text);
         onChangeText?.(text);
       }}
-      // With `submit`, the keyboard stays open while focus moves to the next field.
-      submitBehavior={
-        fieldProps.returnKeyType === 'next' ? 'submit' : undefined
-      }
       {...fieldProps}
     />
   );

@@ -22,6 +22,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Uses the code font and turns off every keyboard correction. */
   isCode?: boolean;
+  /** Grows to show a value wider than the field. Return submits, and the value has no line breaks. */
+  isWrapping?: boolean;
   /** Keeps the enclosing sheet above the keyboard. */
   isInSheet?: boolean;
   trailing?: ReactNode;
@@ -36,6 +38,12 @@ const codeInputProps: TextInputProps = {
   keyboardType: 'numbers-and-punctuation',
 };
 
+const wrappingInputProps: TextInputProps = {
+  multiline: true,
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+};
+
 export function TextField({
   label,
   isLabelHidden,
@@ -43,8 +51,10 @@ export function TextField({
   error,
   hint,
   isCode,
+  isWrapping,
   isInSheet,
   trailing,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -81,9 +91,13 @@ export function TextField({
           keyboardAppearance={scheme}
           style={[
             styles.input,
+            isWrapping && styles.wrapping,
             inputProps.multiline && styles.multiline,
             isCode && Boolean(inputProps.value) && styles.code,
           ]}
+          onChangeText={text =>
+            onChangeText?.(isWrapping ? text.replace(/[\r\n]+/g, ' ') : text)
+          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -93,6 +107,11 @@ export function TextField({
             onBlur?.(event);
           }}
           {...(isCode && codeInputProps)}
+          {...(isWrapping && wrappingInputProps)}
+          // With `submit`, the keyboard stays open while focus moves to the next field.
+          {...(inputProps.returnKeyType === 'next' && {
+            submitBehavior: 'submit',
+          })}
           {...inputProps}
         />
         {trailing}
@@ -146,6 +165,8 @@ const useStyles = createStyleHook(colors => ({
     fontSize: 16,
     color: colors.text,
   },
+  // iOS aligns multiline text to the top, so one line and its padding must fill the box.
+  wrapping: { paddingVertical: 14, lineHeight: 24 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   code: { fontFamily: fonts.code, fontSize: 19 },
   error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -37,7 +37,7 @@ export function AppBar({
         <AppText
           role="heading"
           variant={isTab ? 'title' : 'header'}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={[styles.title, isTab && styles.tabTitle]}
         >

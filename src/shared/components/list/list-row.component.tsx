@@ -10,19 +10,19 @@ interface RowTextProps {
   icon?: IconName;
   label: string;
   description?: string;
+  /** Follows the label, or wraps below it when the two do not fit on one line. */
+  value?: string;
   /** Applies to the icon and the label. */
   color?: ColorName;
 }
 
 interface ListRowProps extends RowTextProps {
-  value?: string;
   onPress: () => void;
   hasChevron?: boolean;
   isLoading?: boolean;
 }
 
 export function ListRow({
-  value,
   onPress,
   hasChevron = true,
   isLoading = false,
@@ -31,7 +31,7 @@ export function ListRow({
   const { colors } = useTheme();
   return (
     <Touchable
-      aria-label={[textProps.label, textProps.description, value]
+      aria-label={[textProps.label, textProps.description, textProps.value]
         .filter(Boolean)
         .join(', ')}
       aria-busy={isLoading}
@@ -39,16 +39,6 @@ export function ListRow({
       onPress={() => onPress()}
     >
       <RowLayout {...textProps}>
-        {value && (
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            align="right"
-            style={styles.value}
-          >
-            {value}
-          </AppText>
-        )}
         {isLoading ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
@@ -63,11 +53,21 @@ export function SwitchRow({
   value,
   onChange,
   ...textProps
-}: RowTextProps & ToggleProps): ReactNode {
+}: Omit<RowTextProps, 'value'> & ToggleProps): ReactNode {
   return (
-    <RowLayout {...textProps}>
+    <View style={styles.switchRow}>
+      {/* The switch alone is smaller than a touch target. Screen readers use the switch. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}
+      >
+        <RowLayout {...textProps} />
+      </Touchable>
       <Toggle label={textProps.label} value={value} onChange={onChange} />
-    </RowLayout>
+    </View>
   );
 }
 
@@ -99,6 +99,7 @@ export function RowLayout({
   icon,
   label,
   description,
+  value,
   color,
   children,
 }: PropsWithChildren<RowTextProps>): ReactNode {
@@ -106,7 +107,20 @@ export function RowLayout({
     <View style={styles.row}>
       {icon && <Icon name={icon} color={color ?? 'link'} />}
       <View style={styles.texts}>
-        <AppText color={color}>{label}</AppText>
+        <View style={styles.labelLine}>
+          <AppText color={color} style={styles.text}>
+            {label}
+          </AppText>
+          {value && (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={styles.text}
+            >
+              {value}
+            </AppText>
+          )}
+        </View>
         {description && (
           <AppText variant="secondary" color="textMuted">
             {description}
@@ -127,5 +141,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { maxWidth: '100%' },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  switchLabel: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export function StopCard({
     <Touchable onPress={() => onPress()}>
       <Card style={style}>
         <View style={styles.header}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {distanceText !== null && (
@@ -46,7 +46,7 @@ export function StopCard({
           )}
         </View>
         {subtitle !== '' && (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}
