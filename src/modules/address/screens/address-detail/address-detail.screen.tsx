@@ -35,7 +35,8 @@ export function AddressDetailScreen({
     selectAddressById(state, route.params.addressId),
   );
   if (address) {
-    return <AddressDetail address={address} />;
+    // A notification can replace the address. The key scrolls its code back into view.
+    return <AddressDetail key={address.id} address={address} />;
   }
   return (
     <ScrollScreen header={<AppBar title={t('address.detail.title')} />}>

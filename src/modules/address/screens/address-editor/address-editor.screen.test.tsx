@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {
   fillField,
   pressButton,
@@ -13,6 +18,14 @@ const CANDIDATE = {
   lat: 42.001,
   lng: -71,
 };
+const OTHER_CANDIDATE = {
+  label: '7 Canal St, Alder Falls, OR 97000',
+  street: '7 Canal St',
+  lat: 42.02,
+  lng: -71,
+};
+const LOBBY = { label: 'Lobby', code: '1357' };
+const DOCK = { label: 'Dock', code: '9055*' };
 
 async function openNewAddress(options?) {
   const phone = await createTestRuntime();
@@ -24,22 +37,28 @@ async function openNewAddress(options?) {
 
 async function openSavedAddress(changes = {}) {
   const phone = await createTestRuntime();
-  phone.api.putAddress(phone.userId, changes);
+  const address = phone.api.putAddress(phone.userId, changes);
   await renderApp(phone);
   await pressButton(/Maple Court/);
   await pressButton('Edit');
-  return phone;
+  return { ...phone, address };
 }
 
-async function chooseCandidate() {
-  await fillField('Street', '18 birch');
-  await pressButton(/^18 Birch St/);
+async function chooseCandidate({ street } = CANDIDATE) {
+  await fillField('Street', street.toLowerCase());
+  await pressButton(new RegExp(`^${street}`));
 }
 
 async function saveAndGetAddresses({ store }) {
   await pressButton('Save address');
   await screen.findByText('Address saved');
   return selectAddresses(store.getState());
+}
+
+async function toggleSwitch(name, value) {
+  await act(async () => {
+    fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  });
 }
 
 describe('a new address', () => {
@@ -86,6 +105,55 @@ describe('a new address', () => {
     ]);
   });
 
+  it('takes the coordinates of a tap on the map when no candidate matches', async () => {
+    const phone = await openNewAddress();
+    await fillField('Label', 'Quarry');
+    await fillField('Street', 'zzqx');
+    await screen.findByText('No matching address');
+
+    await act(async () =>
+      fireEvent(screen.getByTestId('map'), 'press', { lat: 42.5, lng: -71.5 }),
+    );
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { street: 'zzqx', lat: 42.5, lng: -71.5 },
+    ]);
+  });
+
+  it('replaces the suggested label when another candidate is chosen', async () => {
+    const phone = await openNewAddress();
+    phone.api.state.geocodeCandidates.push(OTHER_CANDIDATE);
+    await chooseCandidate();
+
+    await chooseCandidate(OTHER_CANDIDATE);
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('7 Canal St');
+  });
+
+  it('keeps a typed label when a candidate is chosen', async () => {
+    await openNewAddress();
+    await fillField('Label', 'Birchwood');
+
+    await chooseCandidate();
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Birchwood');
+  });
+
+  it('ignores a position that arrives after a candidate was chosen', async () => {
+    const phone = await openNewAddress();
+    let resolvePosition;
+    phone.runtime.alertMonitor.getCurrentPosition = () =>
+      new Promise(resolve => (resolvePosition = resolve));
+    await pressButton('Use my current location');
+    await chooseCandidate();
+
+    await act(async () => resolvePosition({ lat: 42.5, lng: -71.5 }));
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { lat: CANDIDATE.lat, lng: CANDIDATE.lng },
+    ]);
+  });
+
   it('takes its street and label from the current position', async () => {
     const phone = await openNewAddress();
     await act(() =>
@@ -125,6 +193,66 @@ describe('a new address', () => {
   });
 });
 
+describe('fields', () => {
+  it('replaces a pasted line break in a code with a space', async () => {
+    const phone = await openSavedAddress();
+
+    await fillField('Gate code', '12\n34');
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { gateCode: '12 34' },
+    ]);
+  });
+
+  it('removes an extra code', async () => {
+    const phone = await openSavedAddress({ extraCodes: [LOBBY, DOCK] });
+
+    await pressButton('Remove extra code 1');
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { extraCodes: [DOCK] },
+    ]);
+  });
+
+  it('offers no eleventh extra code', async () => {
+    await openSavedAddress({ extraCodes: Array(9).fill(LOBBY) });
+
+    await pressButton('Add another code');
+
+    expect(screen.queryByText('Add another code')).toBeNull();
+  });
+
+  it('turns the alert off', async () => {
+    const phone = await openSavedAddress();
+
+    await toggleSwitch('Alert me on approach', false);
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { alertEnabled: false },
+    ]);
+  });
+
+  it('overrides the alert distance', async () => {
+    const phone = await openSavedAddress();
+    await pressButton(/^Alert distance/);
+
+    await userEvent.press(await screen.findByRole('radio', { name: '0.5 mi' }));
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { alertDistanceFt: 2640 },
+    ]);
+  });
+
+  it('shares the address after confirmation', async () => {
+    const phone = await openSavedAddress();
+    await toggleSwitch('Share access info', true);
+
+    await pressButton('Share access info');
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([{ shared: true }]);
+  });
+});
+
 describe('errors', () => {
   it('requires a label and a pin', async () => {
     await openNewAddress();
@@ -145,6 +273,25 @@ describe('errors', () => {
 
     expect(
       await screen.findByText('Use 40 characters or fewer.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('requires the code of a named extra code', async () => {
+    await openSavedAddress({ extraCodes: [LOBBY] });
+    await fillField('Extra code 1', '');
+
+    await pressButton('Save address');
+
+    expect(await screen.findByText('Enter the code.')).toBeOnTheScreen();
+  });
+
+  it('says that the position is unavailable', async () => {
+    await openNewAddress();
+
+    await pressButton('Use my current location');
+
+    expect(
+      await screen.findByText(/^Your location isn’t available/),
     ).toBeOnTheScreen();
   });
 
@@ -184,6 +331,22 @@ describe('a saved address', () => {
     expect(body).not.toHaveProperty('shared');
   });
 
+  it('is not written when nothing changed', async () => {
+    const phone = await openSavedAddress({ extraCodes: [LOBBY] });
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { updatedAt: phone.address.updatedAt },
+    ]);
+  });
+
+  it('closes without confirmation when nothing changed', async () => {
+    await openSavedAddress({ extraCodes: [LOBBY] });
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Edit address')).toBeNull();
+  });
+
   it('warns that the pin has not moved when only the street text changes', async () => {
     await openSavedAddress();
 
@@ -221,5 +384,65 @@ describe('a saved address', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a change from another phone while the editor is open', () => {
+  async function pullEdit({ api, userId, address, runtime }, changes) {
+    api.putAddress(userId, { ...address, ...changes });
+    await act(() => runtime.syncEngine.synchronize());
+  }
+
+  async function pullDeletion({ address, runtime }) {
+    await runtime.apiClient.delete(`/addresses/${address.id}`, {
+      params: {
+        updatedAt: new Date(Date.parse(address.updatedAt) + 1).toISOString(),
+      },
+    });
+    await act(() => runtime.syncEngine.synchronize());
+  }
+
+  it('is kept in the fields that the driver did not edit', async () => {
+    const phone = await openSavedAddress();
+    const changes = { gateCode: '7000', extraCodes: [DOCK], lat: 42.5 };
+    await fillField('Private notes', 'Dog in the yard');
+
+    await pullEdit(phone, changes);
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { ...changes, privateNotes: 'Dog in the yard' },
+    ]);
+  });
+
+  it('is overwritten in a field that the driver edited', async () => {
+    const phone = await openSavedAddress();
+    await fillField('Gate code', '9900');
+
+    await pullEdit(phone, { gateCode: '7000' });
+
+    expect(await saveAndGetAddresses(phone)).toMatchObject([
+      { gateCode: '9900' },
+    ]);
+  });
+
+  it('is reported when it deletes the address', async () => {
+    const phone = await openSavedAddress();
+
+    await pullDeletion(phone);
+
+    expect(screen.getByText(/^Deleted on another phone/)).toBeOnTheScreen();
+  });
+
+  it('is undone by saving when it deleted the address, which becomes private', async () => {
+    const phone = await openSavedAddress({ shared: true });
+    await fillField('Gate code', '9900');
+    await pullDeletion(phone);
+
+    await saveAndGetAddresses(phone);
+    await act(() => phone.runtime.syncEngine.synchronize());
+
+    expect(phone.api.getAddresses(phone.userId)).toMatchObject([
+      { label: 'Maple Court', gateCode: '9900', shared: false },
+    ]);
   });
 });

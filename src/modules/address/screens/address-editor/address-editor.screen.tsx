@@ -7,12 +7,13 @@ import {
   ConfirmSheet,
   FieldError,
   FormTextField,
+  Notice,
   ScrollScreen,
 } from '../../../../shared/components';
 import { useAddressEditorViewModel } from './address-editor.view-model';
 import { AddressOptions } from './components/address-options.component';
+import { CodeFields } from './components/code-fields.component';
 import { DeleteButton } from './components/delete-button.component';
-import { ExtraCodeFields } from './components/extra-code-fields.component';
 import { PinField } from './components/pin-field.component';
 import { StreetCandidates } from './components/street-candidates.component';
 
@@ -24,7 +25,7 @@ export function AddressEditorScreen(
 ): ReactNode {
   const { t } = useTranslation();
   const viewModel = useAddressEditorViewModel(props);
-  const { form, streetLookup, discardGuard } = viewModel;
+  const { form, savedAddress, streetLookup, discardGuard } = viewModel;
   const { control } = form;
   const { params } = props.route;
   return (
@@ -42,6 +43,13 @@ export function AddressEditorScreen(
       }
       footer={
         <>
+          {params.mode === 'edit' && !savedAddress && (
+            <Notice
+              icon="trash-outline"
+              tone="warning"
+              message={t('address.editor.deletedElsewhere')}
+            />
+          )}
           {viewModel.submitError && (
             <FieldError message={viewModel.submitError} />
           )}
@@ -59,6 +67,7 @@ export function AddressEditorScreen(
         label={t('address.editor.label')}
         placeholder={t('address.editor.labelPlaceholder')}
         icon="bookmark-outline"
+        isWrapping
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('street')}
@@ -69,6 +78,7 @@ export function AddressEditorScreen(
         label={t('address.editor.street')}
         placeholder={t('address.editor.streetPlaceholder')}
         icon="search-outline"
+        isWrapping
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -81,24 +91,14 @@ export function AddressEditorScreen(
         isUnconfirmed={streetLookup.candidates !== null}
         onMove={streetLookup.movePin}
       />
-      <FormTextField
-        control={control}
-        name="gateCode"
-        label={t('common.gateCode')}
-        placeholder={t('address.editor.gateCodePlaceholder')}
-        icon="keypad"
-        isCode
-        autoFocus={params.mode === 'currentPosition'}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('unitInfo')}
-      />
-      <ExtraCodeFields form={form} />
+      <CodeFields form={form} autoFocus={params.mode === 'currentPosition'} />
       <FormTextField
         control={control}
         name="unitInfo"
         label={t('address.editor.unitInfo')}
         placeholder={t('address.editor.unitInfoPlaceholder')}
         icon="business-outline"
+        isWrapping
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('instructions')}
       />
@@ -117,10 +117,10 @@ export function AddressEditorScreen(
         multiline
       />
       <AddressOptions form={form} onSharedChange={viewModel.setShared} />
-      {params.mode === 'edit' && (
+      {savedAddress && (
         <DeleteButton
-          isShared={Boolean(form.formState.defaultValues?.shared)}
-          onConfirm={() => viewModel.deleteAddress(params.addressId)}
+          isShared={savedAddress.shared}
+          onConfirm={() => viewModel.deleteAddress(savedAddress.id)}
         />
       )}
       <ConfirmSheet

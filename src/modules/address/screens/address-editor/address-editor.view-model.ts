@@ -7,18 +7,23 @@ import type {
   RootScreenProps,
 } from '../../../../navigation/navigation.types';
 import { showToast } from '../../../../shared/components';
-import type { RootState } from '../../../../store/root-reducer';
-import { useAppDispatch } from '../../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { useRuntime } from '../../../../store/runtime.context';
 import { useShareConfirmation } from '../../../hub/hooks/share-confirmation.hook';
 import { completeImportDraft } from '../../../import-export/store/import-draft.slice';
-import { selectAddressById } from '../../store/address.selector';
+import {
+  selectAddressById,
+  selectAddressRecordById,
+} from '../../store/address.selector';
 import { deleteAddresses, saveAddress } from '../../store/address.thunk';
+import type { SavedAddress } from '../../store/address.types';
+import { pickAddressFields } from '../../utils/address.util';
 import {
   type AddressForm,
   type AddressFormValues,
   createAddressFormSchema,
   EMPTY_FORM_VALUES,
+  getChangedValues,
   type ValidAddressFormValues,
 } from './address-form.schema';
 import { type DiscardGuard, useDiscardGuard } from './discard-guard.hook';
@@ -26,6 +31,8 @@ import { type StreetLookup, useStreetLookup } from './street-lookup.hook';
 
 interface AddressEditorViewModel {
   form: AddressForm;
+  /** The current version, or undefined when the address is new or was deleted on another phone. */
+  savedAddress: SavedAddress | undefined;
   streetLookup: StreetLookup;
   discardGuard: DiscardGuard;
   shareSheet: ReactNode;
@@ -44,15 +51,19 @@ export function useAddressEditorViewModel({
   const { store } = useRuntime();
   const dispatch = useAppDispatch();
   const editedId = params.mode === 'edit' ? params.addressId : undefined;
+  // Includes a tombstone, so that a delete on this phone is not taken for another phone's.
+  const savedAddress = useAppSelector(state =>
+    editedId ? selectAddressRecordById(state, editedId) : undefined,
+  );
   const [initialValues] = useState(() =>
-    getInitialValues(store.getState(), params),
+    getInitialValues(params, savedAddress),
   );
 
   const form: AddressForm = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(createAddressFormSchema(t)),
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const streetLookup = useStreetLookup(
     form,
     params.mode === 'importDraft' ? params.fields.street : '',
@@ -75,26 +86,52 @@ export function useAddressEditorViewModel({
     }
   }
 
-  async function saveValues({
+  async function createAddress({
     coordinates,
     shared,
     ...fields
   }: ValidAddressFormValues): Promise<void> {
-    let addressId: string;
-    try {
-      addressId = await dispatch(
+    const addressId = await dispatch(
+      saveAddress({
+        fields: { ...fields, ...coordinates },
+        shared: shared || undefined,
+      }),
+    );
+    if (params.mode === 'importDraft') {
+      dispatch(completeImportDraft({ id: params.draftId, addressId }));
+    }
+  }
+
+  async function updateAddress(
+    id: string,
+    values: ValidAddressFormValues,
+  ): Promise<void> {
+    // A sync run can change or delete the address while the editor is open.
+    const address = selectAddressById(store.getState(), id);
+    const changes = getChangedValues(initialValues, values);
+    if (!address) {
+      await dispatch(
+        saveAddress({ id, fields: { ...values, ...values.coordinates } }),
+      );
+    } else if (Object.keys(changes).length > 0) {
+      await dispatch(
         saveAddress({
-          id: editedId,
-          fields: { ...fields, ...coordinates },
-          shared: shared === initialValues.shared ? undefined : shared,
+          id,
+          fields: { ...address, ...changes, ...changes.coordinates },
+          shared: changes.shared,
         }),
       );
+    }
+  }
+
+  async function saveValues(values: ValidAddressFormValues): Promise<void> {
+    try {
+      await (editedId
+        ? updateAddress(editedId, values)
+        : createAddress(values));
     } catch {
       form.setError('root', { message: t('address.saveFailed') });
       return;
-    }
-    if (params.mode === 'importDraft') {
-      dispatch(completeImportDraft({ id: params.draftId, addressId }));
     }
     showToast(t('address.editor.saved'));
     discardGuard.disableGuard();
@@ -113,10 +150,10 @@ export function useAddressEditorViewModel({
     navigation.popTo('Tabs');
   }
 
-  const hasFieldErrors =
-    form.formState.isSubmitted && Object.keys(errors).length > 0;
+  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
   return {
     form,
+    savedAddress,
     streetLookup,
     discardGuard,
     shareSheet,
@@ -132,17 +169,15 @@ export function useAddressEditorViewModel({
 }
 
 function getInitialValues(
-  state: RootState,
   params: AddressEditorParams,
+  address: SavedAddress | undefined,
 ): AddressFormValues {
   if (params.mode === 'importDraft') {
     return { ...EMPTY_FORM_VALUES, ...params.fields };
   }
-  const address =
-    params.mode === 'edit'
-      ? selectAddressById(state, params.addressId)
-      : undefined;
-  return address
-    ? { ...address, coordinates: { lat: address.lat, lng: address.lng } }
-    : EMPTY_FORM_VALUES;
+  if (!address) {
+    return EMPTY_FORM_VALUES;
+  }
+  const { lat, lng, ...fields } = pickAddressFields(address);
+  return { ...fields, coordinates: { lat, lng }, shared: address.shared };
 }

@@ -35,6 +35,20 @@ export const EMPTY_FORM_VALUES: AddressFormValues = {
   shared: false,
 };
 
+/** A list or a pair of coordinates counts as one value. */
+export function getChangedValues(
+  initialValues: AddressFormValues,
+  values: ValidAddressFormValues,
+): Partial<ValidAddressFormValues> {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !==
+        JSON.stringify(initialValues[name as keyof AddressFormValues]),
+    ),
+  );
+}
+
 export function createAddressFormSchema(
   t: TFunction,
 ): z.ZodType<ValidAddressFormValues, AddressFormValues> {
@@ -73,7 +87,7 @@ export function createAddressFormSchema(
     gateCode: createTextSchema(ADDRESS_LIMITS.code),
     extraCodes: z
       .array(extraCodeSchema)
-      .transform(extras => extras.filter(extra => extra.code !== '')),
+      .transform(extraCodes => extraCodes.filter(extra => extra.code !== '')),
     instructions: createTextSchema(ADDRESS_LIMITS.instructions),
     privateNotes: createTextSchema(ADDRESS_LIMITS.privateNotes),
     alertEnabled: z.boolean(),

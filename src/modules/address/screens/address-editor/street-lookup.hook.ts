@@ -3,8 +3,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import type { GeocodeCandidate } from '../../../../core/api/api.types';
 import { showToast } from '../../../../shared/components';
@@ -43,6 +44,8 @@ export function useStreetLookup(
   const { apiClient, store } = useRuntime();
   const { getCurrentPosition } = useLocationAccess();
   const [isLocating, setIsLocating] = useState(false);
+  const pinMoveCountRef = useRef(0);
+  const suggestedLabelRef = useRef('');
   const [query, setQuery] = useState(initialQuery);
   const [debouncedQuery] = useDebounce(query.trim(), DEBOUNCE_MS);
   const isSearching =
@@ -63,31 +66,45 @@ export function useStreetLookup(
   });
 
   function movePin({ lat, lng }: Coordinates): void {
+    pinMoveCountRef.current += 1;
     form.setValue('coordinates', { lat, lng }, AS_USER_EDIT);
     setQuery('');
   }
 
-  function fillIfEmpty(
-    name: 'label' | 'street' | 'unitInfo',
-    text: string,
-  ): void {
+  function fillEmptyField(name: 'street' | 'unitInfo', text: string): void {
     if (form.getValues(name).trim() === '') {
-      form.setValue(name, text.slice(0, ADDRESS_LIMITS[name]), AS_USER_EDIT);
+      form.setValue(name, text, AS_USER_EDIT);
+    }
+  }
+
+  /** Replaces an empty label or an earlier suggestion, never the driver's own text. */
+  function suggestLabel(text: string): void {
+    const label = form.getValues('label');
+    if (label.trim() === '' || label === suggestedLabelRef.current) {
+      suggestedLabelRef.current = text.slice(0, ADDRESS_LIMITS.label);
+      form.setValue('label', suggestedLabelRef.current, AS_USER_EDIT);
     }
   }
 
   function selectCandidate(candidate: GeocodeCandidate): void {
     // The candidate names the building only, so a typed unit moves to its own field.
-    fillIfEmpty('unitInfo', TYPED_UNIT_PATTERN.exec(query)?.[0] ?? '');
-    fillIfEmpty('label', candidate.street);
+    fillEmptyField('unitInfo', TYPED_UNIT_PATTERN.exec(query)?.[0] ?? '');
+    suggestLabel(candidate.street);
     form.setValue('street', candidate.street, AS_USER_EDIT);
     movePin(candidate);
+    // The keyboard would cover the pin.
+    Keyboard.dismiss();
   }
 
   async function selectCurrentPosition(): Promise<void> {
     setIsLocating(true);
+    const pinMoveCount = pinMoveCountRef.current;
     const position = await getCurrentPosition();
     setIsLocating(false);
+    // A fix can take seconds, and must not replace a pin that the driver set meanwhile.
+    if (pinMoveCount !== pinMoveCountRef.current) {
+      return;
+    }
     if (!position) {
       showToast(t('address.editor.noPosition'), 'error');
       return;
@@ -95,16 +112,15 @@ export function useStreetLookup(
     movePin(position);
     // The address can be saved with this label while the lookup is slow or fails.
     const fallbackLabel = formatCoordinates(position);
-    fillIfEmpty('label', fallbackLabel);
+    suggestLabel(fallbackLabel);
 
     const nearest = await fetchNearestCandidate(apiClient, position).catch(
       () => undefined,
     );
     if (nearest) {
-      fillIfEmpty('street', nearest.street);
+      fillEmptyField('street', nearest.street);
       if (form.getValues('label') === fallbackLabel) {
-        form.setValue('label', '');
-        fillIfEmpty('label', nearest.street);
+        suggestLabel(nearest.street);
       }
     }
   }
