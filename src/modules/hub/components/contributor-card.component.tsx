@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedEntry } from '../../../core/api/api.types';
 import { AppText, Avatar, Card } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
-import { formatConfirmationDate } from '../utils/confirmation-date.util';
+import { formatDate } from '../utils/confirmation-date.util';
 
 export function ContributorCard({ entry }: { entry: SharedEntry }): ReactNode {
   const { t, i18n } = useTranslation();
@@ -20,13 +20,10 @@ export function ContributorCard({ entry }: { entry: SharedEntry }): ReactNode {
         <AppText variant="secondary" color="textSecondary">
           {entry.lastConfirmedAt === null
             ? t('hub.detail.updatedOn', {
-                date: formatConfirmationDate(entry.updatedAt, i18n.language),
+                date: formatDate(entry.updatedAt, i18n.language),
               })
             : t('hub.detail.lastConfirmed', {
-                date: formatConfirmationDate(
-                  entry.lastConfirmedAt,
-                  i18n.language,
-                ),
+                date: formatDate(entry.lastConfirmedAt, i18n.language),
               })}
         </AppText>
       </View>

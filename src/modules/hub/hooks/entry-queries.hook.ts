@@ -50,17 +50,21 @@ export function useEntrySearch(
   });
 }
 
-/** The data is null when the phone cannot determine its position. */
+/**
+ * Searches around the tracked position, which the rows' distances also use.
+ * The data is null when the phone cannot determine its position.
+ */
 export function useNearbyEntries(
   isEnabled: boolean,
 ): UseQueryResult<SharedEntry[] | null> {
-  const { apiClient } = useRuntime();
+  const { apiClient, store } = useRuntime();
   const { getCurrentPosition } = useLocationAccess();
   const [origin, setOrigin] = useState<Coordinates | null>(null);
   const query = useQuery({
     queryKey: [...LISTS_KEY, 'nearby'],
     queryFn: async ({ signal }) => {
-      const position = await getCurrentPosition();
+      const position =
+        selectPosition(store.getState()) ?? (await getCurrentPosition());
       setOrigin(position);
       return (
         position &&
@@ -71,10 +75,18 @@ export function useNearbyEntries(
         )
       );
     },
+    // After a failed refetch, the cached entries are those of an earlier origin.
+    select: entries =>
+      entries &&
+      origin &&
+      entries.filter(
+        entry =>
+          getDistanceFt(origin, entry) <= NEARBY_RADIUS_MI * FEET_PER_MILE,
+      ),
     enabled: isEnabled,
   });
 
-  const hasLeftOrigin = useAppSelector(state => {
+  const isOriginStale = useAppSelector(state => {
     const position = selectPosition(state);
     return (
       position !== null &&
@@ -82,12 +94,12 @@ export function useNearbyEntries(
         getDistanceFt(origin, position) > NEARBY_REFRESH_DISTANCE_FT)
     );
   });
-  const { refetch } = query;
+  const { isFetching, refetch } = query;
   useEffect(() => {
-    if (isEnabled && hasLeftOrigin) {
-      refetch({ cancelRefetch: false });
+    if (isEnabled && isOriginStale && !isFetching) {
+      refetch();
     }
-  }, [isEnabled, hasLeftOrigin, refetch]);
+  }, [isEnabled, isOriginStale, isFetching, refetch]);
 
   return query;
 }
@@ -106,14 +118,17 @@ export function useEntriesInArea(
 }
 
 /** Starts from the listed copy of the entry, which stays readable if the request fails. */
-export function useEntry(entryId: string): UseQueryResult<SharedEntry> {
+export function useEntry(
+  entryId: string,
+  isEnabled = true,
+): UseQueryResult<SharedEntry> {
   const { apiClient } = useRuntime();
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getEntryKey(entryId),
     queryFn: ({ signal }) => fetchEntry(apiClient, entryId, signal),
     initialData: () => findListedEntry(queryClient, entryId),
-    staleTime: 0,
+    enabled: isEnabled,
   });
 }
 

@@ -2,13 +2,13 @@ import { subDays } from 'date-fns';
 import { createI18n } from '../../../shared/i18n';
 import {
   formatConfirmationAge,
-  formatConfirmationDate,
+  formatDate,
   isConfirmationStale,
 } from './confirmation-date.util';
 
 const NOW = new Date(2027, 0, 10, 9);
 
-function getTimeBefore(dayCount: number) {
+function getTimestampDaysAgo(dayCount: number) {
   return subDays(NOW, dayCount).toISOString();
 }
 
@@ -22,24 +22,30 @@ it.each([
   'formats an age of %i days in %s as "%s"',
   (dayCount, language, expected) => {
     expect(
-      formatConfirmationAge(getTimeBefore(dayCount), NOW, createI18n(language)),
+      formatConfirmationAge(
+        getTimestampDaysAgo(dayCount),
+        NOW,
+        createI18n(language),
+      ),
     ).toBe(expected);
   },
 );
 
 it('formats a confirmation ahead of the phone clock as today', () => {
-  expect(formatConfirmationAge(getTimeBefore(-1), NOW, createI18n('en'))).toBe(
-    'today',
-  );
+  expect(
+    formatConfirmationAge(getTimestampDaysAgo(-1), NOW, createI18n('en')),
+  ).toBe('today');
 });
 
 it('formats a date in the selected language', () => {
-  expect(formatConfirmationDate(NOW.toISOString(), 'es')).toBe('10 ene 2027');
+  expect(formatDate(NOW.toISOString(), 'es')).toBe('10 ene 2027');
 });
 
 it.each([
   [90, false],
   [91, true],
 ])('reports staleness after %i days as %s', (dayCount, expected) => {
-  expect(isConfirmationStale(getTimeBefore(dayCount), NOW)).toBe(expected);
+  expect(isConfirmationStale(getTimestampDaysAgo(dayCount), NOW)).toBe(
+    expected,
+  );
 });

@@ -34,11 +34,8 @@ export function formatConfirmationAge(
   });
 }
 
-export function formatConfirmationDate(
-  confirmedAt: string,
-  language: string,
-): string {
-  return format(confirmedAt, 'PP', { locale: getDateLocale(language) });
+export function formatDate(timestamp: string, language: string): string {
+  return format(timestamp, 'PP', { locale: getDateLocale(language) });
 }
 
 function getDateLocale(language: string): Locale {

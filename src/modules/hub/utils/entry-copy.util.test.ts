@@ -15,9 +15,14 @@ describe('copyEntryToFields', () => {
   });
 
   it('takes the label from the coordinates when there is no text', () => {
-    expect(copyEntryToFields(buildEntry({ street: '' })).label).toBe(
+    expect(copyEntryToFields(buildEntry({ street: ' ' })).label).toBe(
       '42.37000, -71.10000',
     );
+  });
+
+  it('takes the label from the street when the building info is whitespace', () => {
+    const entry = buildEntry({ street: '52 Birch St', unitInfo: ' ' });
+    expect(copyEntryToFields(entry).label).toBe('52 Birch St');
   });
 
   it('cuts the label to 60 characters', () => {

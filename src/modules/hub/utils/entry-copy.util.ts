@@ -5,7 +5,7 @@ import { getEntryTitle } from './entry-title.util';
 
 export function copyEntryToFields(entry: SharedEntry): AddressFields {
   return {
-    label: truncateLabel(entry.unitInfo || getEntryTitle(entry)),
+    label: truncateLabel(entry.unitInfo.trim() || getEntryTitle(entry)),
     street: entry.street,
     lat: entry.lat,
     lng: entry.lng,

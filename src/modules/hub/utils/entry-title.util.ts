@@ -3,5 +3,5 @@ import { formatCoordinates } from '../../../shared/geo';
 
 /** The street is optional, and labels are not published. */
 export function getEntryTitle(entry: SharedEntry): string {
-  return entry.street || formatCoordinates(entry);
+  return entry.street.trim() || formatCoordinates(entry);
 }

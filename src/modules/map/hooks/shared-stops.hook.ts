@@ -22,7 +22,7 @@ export interface SharedStops {
   /** The region may hold entries that were not returned. */
   isIncomplete: boolean;
   error: Error | null;
-  retry: () => void;
+  retryRequest: () => void;
 }
 
 export function useSharedStops(
@@ -50,7 +50,7 @@ export function useSharedStops(
       isEnabled &&
       (entries?.length === MAX_ENTRY_COUNT || area.radiusMi === MAX_RADIUS_MI),
     error: isEnabled && !isFetching ? error : null,
-    retry: refetch,
+    retryRequest: refetch,
   };
 }
 

@@ -36,9 +36,10 @@ export function createStopIndex(stops: MapStop[]): PinIndex {
 export function getVisiblePins(
   stopIndex: PinIndex,
   extraStops: MapStop[],
-  { region, widthPx }: Viewport,
+  viewport: Viewport,
 ): MapPin[] {
-  const zoom = getClusterZoom({ region, widthPx });
+  const { region } = viewport;
+  const zoom = getClusterZoom(viewport);
   const pins = [
     ...queryPinIndex(stopIndex, region, zoom),
     ...extraStops.map(createStopPin),
@@ -46,7 +47,7 @@ export function getVisiblePins(
   return queryPinIndex(createPinIndex(pins, zoom, zoom), region, zoom);
 }
 
-/** The region that spreads `stops` out, or null when zooming cannot separate them. */
+/** The region that zooms in on `stops`, or null when no zoom level separates them. */
 export function getExpansionRegion(
   stops: MapStop[],
   viewport: Viewport,

@@ -17,7 +17,7 @@ const COUNTRY_REGION: MapRegion = {
 };
 
 /** The driver's surroundings, or else every stop, or else the United States. */
-export function getHomeRegion(
+export function getDefaultRegion(
   position: Coordinates | null,
   stops: Coordinates[],
 ): MapRegion {
@@ -62,8 +62,8 @@ export function getRegionRadiusFt(region: MapRegion): number {
 }
 
 function fitInterval(values: number[]): [center: number, delta: number] {
-  const minimum = values.reduce((a, b) => Math.min(a, b));
-  const maximum = values.reduce((a, b) => Math.max(a, b));
+  const minimum = values.reduce((left, right) => Math.min(left, right));
+  const maximum = values.reduce((left, right) => Math.max(left, right));
   return [
     (minimum + maximum) / 2,
     Math.max((maximum - minimum) * FIT_PADDING_FACTOR, MIN_FITTED_DELTA),

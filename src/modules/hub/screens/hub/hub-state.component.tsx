@@ -5,15 +5,14 @@ import { RequestErrorView } from '../../components/request-error.component';
 import { MIN_QUERY_LENGTH } from '../../repositories/entry.repository';
 import type { HubViewModel } from './hub.view-model';
 
-interface HubStateProps {
-  viewModel: HubViewModel;
-  radiusText: string;
-}
-
 /** What the Hub shows instead of results. */
-export function HubState({ viewModel, radiusText }: HubStateProps): ReactNode {
+export function HubState({
+  viewModel,
+}: {
+  viewModel: HubViewModel;
+}): ReactNode {
   const { t } = useTranslation();
-  const { content, segment } = viewModel;
+  const { content, segment, radiusText } = viewModel;
   switch (content.status) {
     case 'noQuery':
       return (

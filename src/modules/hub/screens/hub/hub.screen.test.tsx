@@ -5,7 +5,9 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildErrorResponse } from '../../../../../test/api/api-connection';
+import type { ApiRequest } from '../../../../../test/api/api-state';
 import { driveThrough, getOffsetPosition } from '../../../../../test/driving';
 import {
   fillField,
@@ -36,6 +38,15 @@ async function openSearch() {
   await renderTab(phone, 'Access Hub');
   await screen.findByText(/within 2 miles/);
   await selectSegment('Search');
+}
+
+/** Delays the response to each matching request until the returned function is called. */
+function delayResponses(isMatch: (request: ApiRequest) => boolean) {
+  let releaseResponses = () => {};
+  const delay = new Promise<void>(resolve => (releaseResponses = resolve));
+  phone.connection.intercept = (request, forward) =>
+    isMatch(request) ? delay.then(forward) : forward();
+  return releaseResponses;
 }
 
 describe('Nearby', () => {
@@ -83,6 +94,65 @@ describe('Nearby', () => {
     expect(await screen.findByText('52 Birch St')).toBeOnTheScreen();
   });
 
+  it('loads the new surroundings when the driver moves during a request', async () => {
+    shareAsOtherDriver(phone, getOffsetPosition(3 * FEET_PER_MILE));
+    const releaseResponses = delayResponses(
+      request => request.path === '/entries/nearby',
+    );
+    await renderTab(phone, 'Access Hub');
+    await waitFor(() =>
+      expect(getRequests(phone, '/entries/nearby')).toHaveLength(1),
+    );
+    await act(() => driveThrough(phone, [2 * FEET_PER_MILE]));
+    await act(async () => releaseResponses());
+
+    expect(await screen.findByText('52 Birch St')).toBeOnTheScreen();
+  });
+
+  it('uses the tracked position without waiting for another fix', async () => {
+    shareAsOtherDriver(phone);
+    phone.services.location.getCurrentFix = () => new Promise(() => {});
+    await renderTab(phone, 'Access Hub');
+
+    expect(await screen.findByText('52 Birch St')).toBeOnTheScreen();
+  });
+
+  it('keeps only the entries within 2 miles when a refresh fails', async () => {
+    shareAsOtherDriver(phone, { street: '52 Birch St' });
+    shareAsOtherDriver(phone, {
+      street: '9 Elm St',
+      ...getOffsetPosition(1.5 * FEET_PER_MILE),
+    });
+    await renderTab(phone, 'Access Hub');
+    await screen.findByText('2 places within 2 miles');
+    phone.connection.intercept = () => null;
+    await act(() => driveThrough(phone, [3 * FEET_PER_MILE]));
+    await screen.findByText('Offline — try again');
+
+    expect(screen.getByText('9 Elm St')).toBeOnTheScreen();
+    expect(screen.queryByText('52 Birch St')).toBeNull();
+  });
+
+  it('says that only the 50 nearest entries are listed', async () => {
+    for (let northFt = 0; northFt < 51; northFt++) {
+      shareAsOtherDriver(phone, getOffsetPosition(northFt));
+    }
+    await renderTab(phone, 'Access Hub');
+
+    expect(await screen.findByText('The 50 nearest places')).toBeOnTheScreen();
+  });
+
+  it('loads a new entry on pull to refresh', async () => {
+    await renderTab(phone, 'Access Hub');
+    await screen.findByText('Nothing shared nearby');
+    shareAsOtherDriver(phone);
+    // The first control belongs to My Addresses, which stays mounted.
+    const [, refreshControl] = screen.UNSAFE_getAllByType(RefreshControl);
+    await act(refreshControl!.props.onRefresh);
+
+    expect(await screen.findByText('52 Birch St')).toBeOnTheScreen();
+  });
+
   it('loads the entries after the driver enables location', async () => {
     shareAsOtherDriver(phone);
     await phone.services.location.setStatus({ permission: 'notAsked' });
@@ -109,7 +179,7 @@ describe('Nearby', () => {
       'Couldn’t load shared codes',
       buildErrorResponse(503, 'service_unavailable'),
     ],
-  ])('shows "%s" for its failure', async (expected, response) => {
+  ])('shows "%s" when the request fails', async (expected, response) => {
     phone.connection.intercept = (request, forward) =>
       request.path === '/entries/nearby' ? response : forward();
     await renderTab(phone, 'Access Hub');
@@ -154,6 +224,14 @@ describe('Search', () => {
     ]);
   });
 
+  it('marks an own entry', async () => {
+    phone.api.putAddress(phone.userId, { shared: true });
+    await openSearch();
+    await fillField(SEARCH_FIELD, 'maple');
+
+    expect(await screen.findByText('Yours')).toBeOnTheScreen();
+  });
+
   it('sends the position for ranking', async () => {
     await openSearch();
     await fillField(SEARCH_FIELD, 'birch');
@@ -167,18 +245,15 @@ describe('Search', () => {
   it('ignores the late response to an earlier query', async () => {
     shareAsOtherDriver(phone, { street: '52 Birch St' });
     shareAsOtherDriver(phone, { street: '9 Elm St' });
-    let releaseResponse = () => {};
-    const responseDelay = new Promise<void>(
-      resolve => (releaseResponse = resolve),
+    const releaseResponses = delayResponses(
+      request => request.query.q === 'birch',
     );
-    phone.connection.intercept = (request, forward) =>
-      request.query.q === 'birch' ? responseDelay.then(forward) : forward();
     await openSearch();
     await fillField(SEARCH_FIELD, 'birch');
     await waitFor(() => expect(getRequests(phone, '/entries')).toHaveLength(1));
     await fillField(SEARCH_FIELD, 'elm');
     await screen.findByText('9 Elm St');
-    await act(async () => releaseResponse());
+    await act(async () => releaseResponses());
 
     expect(screen.queryByText('52 Birch St')).toBeNull();
   });

@@ -11,8 +11,6 @@ import {
   SegmentedControl,
 } from '../../../../shared/components';
 import { useTheme } from '../../../../shared/theme';
-import { useAppSelector } from '../../../../store/hooks';
-import { selectSettings } from '../../../settings/store/settings.selector';
 import { EntryCard } from '../../components/entry-card.component';
 import { RequestErrorNotice } from '../../components/request-error.component';
 import { MAX_ENTRY_COUNT } from '../../repositories/entry.repository';
@@ -24,9 +22,7 @@ export function HubScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const viewModel = useHubViewModel();
-  const { segment, content } = viewModel;
-  const units = useAppSelector(state => selectSettings(state).units);
-  const radiusText = t(`hub.nearby.radius.${units}`);
+  const { segment, content, radiusText } = viewModel;
   const hasResults = content.status === 'results';
 
   return (
@@ -82,9 +78,7 @@ export function HubScreen(): ReactNode {
               </AppText>
             ) : null
           }
-          ListEmptyComponent={
-            <HubState viewModel={viewModel} radiusText={radiusText} />
-          }
+          ListEmptyComponent={<HubState viewModel={viewModel} />}
           refreshControl={
             <RefreshControl
               refreshing={viewModel.isRefreshing}

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import type { SharedEntry } from '../../../../core/api/api.types';
+import { useAppSelector } from '../../../../store/hooks';
 import { useLocationAccess } from '../../../location/hooks/location-access.hook';
+import { selectSettings } from '../../../settings/store/settings.selector';
 import {
   useEntrySearch,
   useNearbyEntries,
@@ -13,7 +16,7 @@ const SEARCH_DEBOUNCE_MS = 300;
 
 export type HubSegment = 'search' | 'nearby';
 
-export type HubContent =
+type HubContent =
   | {
       status:
         | 'noQuery'
@@ -32,6 +35,8 @@ export interface HubViewModel {
   searchText: string;
   setSearchText: (text: string) => void;
   content: HubContent;
+  /** The Nearby radius in the driver's units. */
+  radiusText: string;
   isRefreshing: boolean;
   refreshEntries: () => Promise<void>;
   retryRequest: () => void;
@@ -39,6 +44,8 @@ export interface HubViewModel {
 }
 
 export function useHubViewModel(): HubViewModel {
+  const { t } = useTranslation();
+  const units = useAppSelector(state => selectSettings(state).units);
   const isFocused = useIsFocused();
   const { hasAccess, requestAccess } = useLocationAccess();
   const [segment, setSegment] = useState<HubSegment>('nearby');
@@ -49,7 +56,7 @@ export function useHubViewModel(): HubViewModel {
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const search = useEntrySearch(
     debouncedQuery,
-    isFocused && segment === 'search' && isLongEnough(debouncedQuery),
+    isFocused && segment === 'search' && hasMinimumLength(debouncedQuery),
   );
   const nearby = useNearbyEntries(
     isFocused && segment === 'nearby' && hasAccess,
@@ -62,7 +69,7 @@ export function useHubViewModel(): HubViewModel {
   } = segment === 'search' ? search : nearby;
 
   function getContent(): HubContent {
-    if (segment === 'search' && !isLongEnough(query)) {
+    if (segment === 'search' && !hasMinimumLength(query)) {
       return { status: query === '' ? 'noQuery' : 'queryTooShort' };
     }
     if (segment === 'nearby' && !hasAccess) {
@@ -90,7 +97,7 @@ export function useHubViewModel(): HubViewModel {
   async function refreshEntries(): Promise<void> {
     setIsRefreshing(true);
     // refetch() ignores the `enabled` option of a query.
-    if (segment === 'search' ? isLongEnough(debouncedQuery) : hasAccess) {
+    if (segment === 'search' ? hasMinimumLength(debouncedQuery) : hasAccess) {
       await refetch();
     }
     setIsRefreshing(false);
@@ -102,6 +109,7 @@ export function useHubViewModel(): HubViewModel {
     searchText,
     setSearchText,
     content: getContent(),
+    radiusText: t(`hub.nearby.radius.${units}`),
     isRefreshing,
     refreshEntries,
     retryRequest: refetch,
@@ -109,7 +117,7 @@ export function useHubViewModel(): HubViewModel {
   };
 }
 
-function isLongEnough(query: string): boolean {
+function hasMinimumLength(query: string): boolean {
   // The server counts code points, not UTF-16 units.
   return [...query].length >= MIN_QUERY_LENGTH;
 }

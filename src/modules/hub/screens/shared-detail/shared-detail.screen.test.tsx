@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { getOffsetPosition } from '../../../../../test/driving';
 import { pressButton } from '../../../../../test/render-app';
 import { renderTab, shareAsOtherDriver } from '../../../../../test/sharing';
 import {
@@ -29,6 +30,38 @@ async function sendReport(reason: RegExp) {
   await pressButton('Send report');
 }
 
+it('shows the extra codes and the instructions', async () => {
+  shareAsOtherDriver(phone, {
+    extraCodes: [{ label: 'Mail room', code: '2468' }],
+    instructions: 'Wait for the beep',
+  });
+  await openEntry();
+
+  expect(await screen.findByText('2468')).toBeOnTheScreen();
+  expect(screen.getByText('Wait for the beep')).toBeOnTheScreen();
+});
+
+it('shows the last confirmed date', async () => {
+  const row = shareAsOtherDriver(phone);
+  row.confirmerIds.add('a');
+  row.lastConfirmedAt = new Date(2026, 2, 5, 12).toISOString();
+  await openEntry();
+
+  expect(
+    await screen.findByText('Last confirmed Mar 5, 2026'),
+  ).toBeOnTheScreen();
+});
+
+it('navigates to the position of the entry', async () => {
+  const position = getOffsetPosition(500);
+  shareAsOtherDriver(phone, position);
+  const openDirections = jest.spyOn(phone.services.links, 'openDirections');
+  await openEntry();
+  await pressButton('Navigate');
+
+  expect(openDirections.mock.lastCall?.[0]).toMatchObject(position);
+});
+
 it('copies the gate code', async () => {
   shareAsOtherDriver(phone);
   await openEntry();
@@ -54,6 +87,16 @@ it('shows the confirmation in the list after going back', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Worked today · 1')).toBeOnTheScreen();
+});
+
+it('says when a confirmation could not be sent', async () => {
+  shareAsOtherDriver(phone);
+  phone.connection.intercept = (request, forward) =>
+    request.path.endsWith('/confirm') ? null : forward();
+  await openEntry();
+  await pressButton('Still works');
+
+  expect(await screen.findByText('Offline — try again')).toBeOnTheScreen();
 });
 
 it('sends the selected report reason', async () => {
@@ -114,6 +157,17 @@ it('offers no second copy', async () => {
   ).toBeNull();
 });
 
+it('says when the copy could not be written', async () => {
+  shareAsOtherDriver(phone);
+  await openEntry();
+  phone.services.storage.remainingWriteCount = 0;
+  await pressButton('Save to my addresses');
+
+  expect(
+    await screen.findByText(/Couldn’t save this address/),
+  ).toBeOnTheScreen();
+});
+
 it('offers no confirm or report on an own entry', async () => {
   phone.api.putAddress(phone.userId, { street: '52 Birch St', shared: true });
   await openEntry();
@@ -122,6 +176,31 @@ it('offers no confirm or report on an own entry', async () => {
   expect(
     screen.queryByRole('button', { name: /Still works|Report/ }),
   ).toBeNull();
+});
+
+it('says that an own entry is gone after its address was unshared', async () => {
+  phone.api.putAddress(phone.userId, { street: '52 Birch St', shared: true });
+  await openEntry();
+  await pressButton('Open in my addresses');
+  await pressButton('Unshare');
+  await pressButton('Back');
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+it('tells the owner that an entry was hidden after it was listed', async () => {
+  const { sharedEntryId } = phone.api.putAddress(phone.userId, {
+    street: '52 Birch St',
+    shared: true,
+  });
+  await openHub();
+  const row = phone.api.state.entryRows.get(sharedEntryId!)!;
+  row.reporterIds = new Set(['a', 'b', 'c']);
+  await pressButton(/52 Birch St/);
+
+  expect(
+    await screen.findByText(/Hidden from the Access Hub/),
+  ).toBeOnTheScreen();
 });
 
 it('says that an entry was hidden after it was listed', async () => {

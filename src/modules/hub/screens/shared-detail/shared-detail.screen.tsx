@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../../core/api/api-error';
@@ -21,12 +22,14 @@ export function SharedDetailScreen({
   navigation,
 }: RootScreenProps<'SharedDetail'>): ReactNode {
   const { t } = useTranslation();
+  // Refetches on return from Address Detail, where the owner can unshare the entry.
+  const isFocused = useIsFocused();
   const {
     data: entry,
     error,
     isFetching,
     refetch,
-  } = useEntry(route.params.entryId);
+  } = useEntry(route.params.entryId, isFocused);
   const header = <AppBar title={t('hub.detail.title')} />;
 
   if (error && getErrorCode(error) === 'not_found') {

@@ -63,7 +63,10 @@ export function CoordinateList({
               />
             )}
             {shared.error && (
-              <RequestErrorNotice error={shared.error} onRetry={shared.retry} />
+              <RequestErrorNotice
+                error={shared.error}
+                onRetry={shared.retryRequest}
+              />
             )}
           </View>
         }

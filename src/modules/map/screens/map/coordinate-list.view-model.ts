@@ -9,7 +9,7 @@ import {
   useSharedStops,
 } from '../../hooks/shared-stops.hook';
 import type { MapStop } from '../../utils/map-stop.util';
-import { getHomeRegion } from '../../utils/region.util';
+import { getDefaultRegion } from '../../utils/region.util';
 import type { MapLayers } from './map.types';
 
 interface CoordinateListViewModel {
@@ -33,7 +33,7 @@ export function useCoordinateListViewModel({
     }, [hasPosition, store]),
   );
   const region = useMemo(
-    () => getHomeRegion(origin, ownStops),
+    () => getDefaultRegion(origin, ownStops),
     [origin, ownStops],
   );
   const shared = useSharedStops(region, ownStops, isSharedVisible);

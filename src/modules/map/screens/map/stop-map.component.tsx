@@ -84,7 +84,10 @@ export function StopMap({
         </View>
         {shared.error && (
           <View style={styles.floatingNotice}>
-            <RequestErrorNotice error={shared.error} onRetry={shared.retry} />
+            <RequestErrorNotice
+              error={shared.error}
+              onRetry={shared.retryRequest}
+            />
           </View>
         )}
         {!hasOwnStops && selectedStops.length === 0 && (

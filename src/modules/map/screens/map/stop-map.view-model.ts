@@ -18,7 +18,10 @@ import { showToast } from '../../../../shared/components';
 import { useAppSelector } from '../../../../store/hooks';
 import { useRuntime } from '../../../../store/runtime.context';
 import { useLocationAccess } from '../../../location/hooks/location-access.hook';
-import { selectPosition } from '../../../location/store/location.selector';
+import {
+  selectHasLocationAccess,
+  selectPosition,
+} from '../../../location/store/location.selector';
 import {
   type SharedStops,
   useSharedStops,
@@ -33,7 +36,7 @@ import { createMarkers } from '../../utils/marker.util';
 import {
   createRegionAround,
   fitRegion,
-  getHomeRegion,
+  getDefaultRegion,
 } from '../../utils/region.util';
 import type { MapLayers } from './map.types';
 
@@ -59,11 +62,11 @@ export function useStopMapViewModel({
   const { t } = useTranslation();
   const { store } = useRuntime();
   const { width: widthPx } = useWindowDimensions();
-  const { hasAccess, getCurrentPosition } = useLocationAccess();
+  const { getCurrentPosition } = useLocationAccess();
   const hasPosition = useAppSelector(state => selectPosition(state) !== null);
 
   const mapRef = useRef<MapViewHandle>(null);
-  const [initialRegion] = useState(readHomeRegion);
+  const [initialRegion] = useState(readDefaultRegion);
   const [region, setRegion] = useState(initialRegion);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set(),
@@ -80,23 +83,24 @@ export function useStopMapViewModel({
       [...ownStops, ...shared.stops].filter(stop => selectedIds.has(stop.id)),
     [ownStops, shared.stops, selectedIds],
   );
-  const soleStop = selectedStops.length === 1 ? selectedStops[0] : undefined;
+  const selectedStop =
+    selectedStops.length === 1 ? selectedStops[0] : undefined;
   const markers = useMemo(
-    () => createMarkers(pins, soleStop, t),
-    [pins, soleStop, t],
+    () => createMarkers(pins, selectedStop, t),
+    [pins, selectedStop, t],
   );
 
   // The first fix and the first synced addresses can arrive after the map opens.
-  const isHomeAtStops = !hasPosition && ownStops.length > 0;
-  const moveToHomeRegion = useEffectEvent(() =>
-    mapRef.current?.moveToRegion(readHomeRegion()),
+  const shouldFitStops = !hasPosition && ownStops.length > 0;
+  const moveToDefaultRegion = useEffectEvent(() =>
+    mapRef.current?.moveToRegion(readDefaultRegion()),
   );
   useEffect(() => {
-    moveToHomeRegion();
-  }, [hasPosition, isHomeAtStops]);
+    moveToDefaultRegion();
+  }, [hasPosition, shouldFitStops]);
 
-  function readHomeRegion(): MapRegion {
-    return getHomeRegion(selectPosition(store.getState()), ownStops);
+  function readDefaultRegion(): MapRegion {
+    return getDefaultRegion(selectPosition(store.getState()), ownStops);
   }
 
   function handleMarkerPress(markerId: string): void {
@@ -113,10 +117,11 @@ export function useStopMapViewModel({
   }
 
   async function recenterMap(): Promise<void> {
-    const position = await getCurrentPosition();
+    const position =
+      selectPosition(store.getState()) ?? (await getCurrentPosition());
     if (position) {
       mapRef.current?.moveToRegion(createRegionAround(position));
-    } else if (hasAccess) {
+    } else if (selectHasLocationAccess(store.getState())) {
       showToast(t('hub.nearby.noPosition.title'), 'error');
     }
   }
@@ -126,8 +131,8 @@ export function useStopMapViewModel({
     initialRegion,
     setRegion,
     markers,
-    alertCircle: soleStop?.alertRadiusFt
-      ? { center: soleStop, radiusFt: soleStop.alertRadiusFt }
+    alertCircle: selectedStop?.alertRadiusFt
+      ? { center: selectedStop, radiusFt: selectedStop.alertRadiusFt }
       : null,
     shared,
     selectedStops,
