@@ -52,9 +52,12 @@ export function useExportAddresses(): AddressExport {
 
   function showFailure(error: Error): void {
     const failure = getTransferFailure(error);
-    const hasOwnText = failure === 'offline' || failure === 'sync_incomplete';
+    const hasSpecificMessage =
+      failure === 'offline' || failure === 'sync_incomplete';
     showToast(
-      t(`importExport.export.failure.${hasOwnText ? failure : 'unknown'}`),
+      t(
+        `importExport.export.failure.${hasSpecificMessage ? failure : 'unknown'}`,
+      ),
       'error',
     );
   }

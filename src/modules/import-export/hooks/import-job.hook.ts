@@ -11,7 +11,7 @@ import {
 } from '../repositories/spreadsheet.repository';
 import { synchronizePendingEdits } from '../utils/pending-edits.util';
 import {
-  convertErrorCode,
+  convertToTransferFailure,
   getTransferFailure,
   TransferError,
   type TransferFailure,
@@ -76,7 +76,9 @@ export function useImportJob(): ImportJobControls {
         ? skipToken
         : ({ signal }) => fetchImportJob(runtime.apiClient, jobId, signal),
     refetchInterval: ({ state }) =>
-      !isFinished(state.data) && !isPermanent(state.error) && POLL_INTERVAL_MS,
+      !isJobFinished(state.data) &&
+      !isPermanentError(state.error) &&
+      POLL_INTERVAL_MS,
     // Only the interval fetches: a finished job does not change.
     staleTime: Infinity,
     gcTime: 0,
@@ -90,7 +92,7 @@ export function useImportJob(): ImportJobControls {
     if (upload.status === 'pending') {
       return { status: 'running', file, progress: uploadProgress };
     }
-    if (upload.error || isPermanent(pollError)) {
+    if (upload.error || isPermanentError(pollError)) {
       return {
         status: 'failed',
         file,
@@ -101,7 +103,7 @@ export function useImportJob(): ImportJobControls {
       return {
         status: 'failed',
         file,
-        failure: convertErrorCode(job.errorCode),
+        failure: convertToTransferFailure(job.errorCode),
       };
     }
     if (job?.status === 'ready') {
@@ -131,10 +133,10 @@ export function useImportJob(): ImportJobControls {
   };
 }
 
-function isFinished(job: ImportJob | undefined): boolean {
+function isJobFinished(job: ImportJob | undefined): boolean {
   return job?.status === 'ready' || job?.status === 'failed';
 }
 
-function isPermanent(error: Error | null): boolean {
+function isPermanentError(error: Error | null): boolean {
   return error !== null && !isRetryableError(error);
 }

@@ -140,3 +140,11 @@ it('keeps the drafts of an earlier import on undo', async () => {
 
   expect(getDrafts()).toHaveLength(1);
 });
+
+it('keeps an address that the driver pinned on undo', async () => {
+  const result = await importRows([buildUnpinnedRow()]);
+  const addressId = await pinFirstDraft();
+  await phone.store.dispatch(undoImport(result));
+
+  expect(getAddresses()).toMatchObject([{ id: addressId }]);
+});

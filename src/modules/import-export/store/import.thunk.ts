@@ -30,7 +30,7 @@ export function applyImport({
   };
 }
 
-/** Keeps the addresses that the driver has since pinned by hand. */
+/** Keeps the addresses that the driver has since saved from drafts. */
 export function undoImport({
   addressIds,
   draftIds,

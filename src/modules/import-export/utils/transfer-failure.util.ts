@@ -30,10 +30,12 @@ export function isFileFailure(code: string): code is FileFailure {
 export function getTransferFailure(error: unknown): TransferFailure {
   return error instanceof TransferError
     ? error.failure
-    : convertErrorCode(getErrorCode(error));
+    : convertToTransferFailure(getErrorCode(error));
 }
 
-export function convertErrorCode(code: AppErrorCode | null): TransferFailure {
+export function convertToTransferFailure(
+  code: AppErrorCode | null,
+): TransferFailure {
   if (code === 'request_too_large') {
     return 'file_too_large';
   }

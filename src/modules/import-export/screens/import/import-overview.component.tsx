@@ -25,6 +25,7 @@ export function ImportOverview({
   const drafts = useAppSelector(selectPendingDrafts);
   const { result } = viewModel;
   const addedCount = result?.addressIds.length ?? 0;
+  const canUndo = addedCount > 0 || drafts.length > 0;
 
   const header = <AppBar title={t('importExport.title')} />;
   const footer = result ? (
@@ -36,13 +37,15 @@ export function ImportOverview({
           navigation.navigate('Tabs', { screen: 'Addresses' }, { pop: true })
         }
       />
-      <Button
-        label={t('importExport.result.undo')}
-        icon="arrow-undo-outline"
-        variant="secondary"
-        isLoading={viewModel.isUndoing}
-        onPress={viewModel.undoLastImport}
-      />
+      {canUndo && (
+        <Button
+          label={t('importExport.result.undo')}
+          icon="arrow-undo-outline"
+          variant="secondary"
+          isLoading={viewModel.isUndoing}
+          onPress={viewModel.undoLastImport}
+        />
+      )}
     </>
   ) : (
     <Button

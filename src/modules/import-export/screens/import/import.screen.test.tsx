@@ -142,6 +142,15 @@ describe('rows that need a pin', () => {
     expect(selectPendingDrafts(phone.store.getState())).toEqual([]);
   });
 
+  it('offers no Undo when no imported row remains', async () => {
+    await importUnpinnedRow();
+    await pressButton('Dismiss');
+    await pressButton('Dismiss row');
+    await screen.findByText('Import finished');
+
+    expect(screen.queryByRole('button', { name: 'Undo import' })).toBeNull();
+  });
+
   it('shows a banner on the home tab', async () => {
     await importUnpinnedRow();
     await pressButton('Done');

@@ -30,7 +30,7 @@ export function useImportViewModel(): ImportViewModel {
   const dispatch = useAppDispatch();
   const { jobState, startJob, resetJob } = useImportJob();
 
-  const picking = useMutation({
+  const fileSelection = useMutation({
     mutationFn: () => files.pickSpreadsheet(),
     onSuccess: file => file && startJob(file),
     onError: () => showToast(t('importExport.pickFailed'), 'error'),
@@ -40,7 +40,7 @@ export function useImportViewModel(): ImportViewModel {
     onSuccess: resetJob,
     onError: () => showToast(t('importExport.writeFailed'), 'error'),
   });
-  const undoing = useMutation({
+  const undo = useMutation({
     mutationFn: (result: ImportResult) => dispatch(undoImport(result)),
     onSuccess: () => {
       confirmation.reset();
@@ -51,14 +51,13 @@ export function useImportViewModel(): ImportViewModel {
 
   return {
     jobState,
-    chooseFile: picking.mutate,
+    chooseFile: fileSelection.mutate,
     retryUpload: () => jobState.status === 'failed' && startJob(jobState.file),
     cancelJob: resetJob,
     confirmImport: confirmation.mutate,
     isConfirming: confirmation.isPending,
     result: confirmation.data,
-    undoLastImport: () =>
-      confirmation.data && undoing.mutate(confirmation.data),
-    isUndoing: undoing.isPending,
+    undoLastImport: () => confirmation.data && undo.mutate(confirmation.data),
+    isUndoing: undo.isPending,
   };
 }
