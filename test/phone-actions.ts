@@ -5,6 +5,7 @@ import {
 import { saveAddress } from '../src/modules/address/store/address.thunk';
 import type { AddressFields } from '../src/modules/address/store/address.types';
 import { selectSessionStatus } from '../src/modules/auth/store/session.selector';
+import { addImportDrafts } from '../src/modules/import-export/store/import-draft.slice';
 import { buildAddressFields } from './builders';
 import type { TestRuntime } from './test-runtime';
 
@@ -33,6 +34,13 @@ export async function saveAddressAndSync(
 export function restoreNetwork(phone: TestRuntime) {
   phone.services.network.setOnline(true);
   return runSync(phone);
+}
+
+/** Adds an imported row that has no pin, which exists only on the phone. */
+export function addImportDraft(phone: TestRuntime) {
+  const draft = { id: 'draft-1', fields: buildAddressFields() };
+  phone.store.dispatch(addImportDrafts([draft]));
+  return draft;
 }
 
 export function getAddress(phone: TestRuntime, id: string) {

@@ -1,9 +1,11 @@
+import { createAddress } from '../../dev/demo/demo-api';
+import { DEMO_PASSWORD } from '../../dev/demo/drivers';
 import { getSignInDeepLink } from '../../dev/preview/mail';
-import { test } from '../support/capture';
+import { LONG_STOP, stallRequests, test } from '../support/capture';
 import { createEmail } from '../support/fixtures';
-import { waitForMailText } from '../support/queries';
+import { fetchAddresses, waitForMailText } from '../support/queries';
 
-test('sign-in and sign-up', async ({ openPhone, capture, t }) => {
+test('sign-in', async ({ openPhone, capture, t }) => {
   const phone = await openPhone(null);
   await capture('sign-in', phone.getText(t('auth.signIn.tagline')));
   await phone.pressButton(t('auth.signIn.submit'));
@@ -19,11 +21,24 @@ test('sign-in and sign-up', async ({ openPhone, capture, t }) => {
   await phone.updateDevice({ isOnline: false });
   await phone.submitSignIn(createEmail());
   await capture('sign-in-offline', phone.getText(t('errors.offline')));
+});
 
+test('sign-up', async ({ createDriver, openPhone, capture, t }) => {
+  const { email } = await createDriver();
+  const phone = await openPhone(null);
   await phone.pressButton(t('auth.signUp.title'));
   await capture('sign-up', phone.getText(t('auth.signUp.message')));
   await phone.pressButton(t('auth.signUp.submit'));
   await capture('sign-up-invalid', phone.page.getByRole('alert').first());
+
+  await phone.getField(t('auth.displayName')).fill('Sam Rivera');
+  await phone.getField(t('auth.email')).fill(email);
+  await phone.getField(t('auth.passwordLabel')).fill(DEMO_PASSWORD);
+  await phone.pressButton(t('auth.signUp.submit'));
+  await capture('sign-up-email-taken', phone.getText(t('errors.email_taken')));
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('auth.signUp.submit'));
+  await capture('sign-up-offline', phone.getText(t('errors.offline')));
 });
 
 test('sign-in links', async ({
@@ -37,7 +52,15 @@ test('sign-in links', async ({
   const phone = await openPhone(null);
   await phone.requestSignInLink(email);
   await capture('check-email', phone.getText(t('auth.checkEmail.title')));
+  await phone.updateDevice({ isOnline: false });
+  await phone.page.clock.setSystemTime(Date.now() + 30_000);
+  await phone.pressButton(t('auth.checkEmail.resend'));
+  await capture('check-email-offline', phone.getText(t('errors.offline')));
+
   await phone.openLink('gatecue://auth/verify?token=expired');
+  await capture('link-offline', phone.getText(t('auth.link.failedTitle')));
+  await phone.updateDevice({ isOnline: true });
+  await phone.pressSheetButton(t('common.retry'));
   await capture('link-invalid', phone.getText(t('auth.link.invalid.title')));
   await phone.openLink(
     getSignInDeepLink(await waitForMailText(backend, email)),
@@ -59,6 +82,8 @@ test('a link for another account', async ({
 }) => {
   const email = createEmail();
   const phone = await openPhone(driver);
+  await stallRequests(phone, /api\/addresses\//);
+  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
   await driver.client.post('/auth/magic', { email });
   await phone.openLink(
     getSignInDeepLink(await waitForMailText(backend, email)),
@@ -98,12 +123,15 @@ test('unreadable storage', async ({ driver, openPhone, capture, t }) => {
   await phone.getRow('Maple Court').waitFor();
   await phone.page.reload();
   await capture('storage-error', phone.getText(t('auth.storageError.title')));
+  await phone.pressButton(t('auth.storageError.reset'));
+  await capture('storage-error-reset', phone.getSheetTitle());
 });
 
 test('settings', async ({ driver, openPhone, capture, t }) => {
   const phone = await openPhone(driver);
   await phone.pressButton(t('common.settings'));
   await capture('settings', phone.getText(driver.email));
+  await capture('settings-display', phone.getRow(t('settings.units.label')));
   await capture(
     'settings-end',
     phone.getButton(t('settings.deleteAccount.label')),
@@ -125,10 +153,124 @@ test('settings', async ({ driver, openPhone, capture, t }) => {
 
   await phone.pressButton(t('settings.privacy.title'));
   await capture('privacy', phone.getText(t('settings.privacy.location.title')));
-  await phone.pressButton(t('common.back'));
+  await capture(
+    'privacy-end',
+    phone.getText(t('settings.privacy.deletion.text')),
+  );
+});
+
+test('a password change', async ({ createDriver, openPhone, capture, t }) => {
+  const phone = await openPhone(await createDriver());
+  await phone.pressButton(t('common.settings'));
   await phone.pressButton(t('auth.password.changeTitle'));
   await capture(
     'password-change',
     phone.getText(t('auth.password.changeMessage')),
+  );
+  await phone.getField(t('auth.password.current')).fill('wrong password');
+  await phone.getField(t('auth.password.new')).fill(DEMO_PASSWORD);
+  await phone.pressButton(t('auth.password.submit'));
+  await capture('password-wrong', phone.getText(t('errors.wrong_password')));
+});
+
+test('settings while offline', async ({
+  createDriver,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const driver = await createDriver([], 'Maximiliana Wolfeschlegelstein');
+  const phone = await openPhone(driver);
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('common.settings'));
+  await capture('settings-long-name', phone.getRow(driver.email));
+
+  await phone.getRow(driver.email).click();
+  await phone.pressSheetButton(t('settings.displayName.save'));
+  await capture(
+    'settings-display-name-offline',
+    phone.getText(t('errors.offline')),
+  );
+  await phone.dismissSheet();
+
+  await phone.pressButton(t('settings.deleteAccount.label'));
+  await phone.pressSheetButton(t('settings.deleteAccount.confirm'));
+  await capture(
+    'settings-delete-account-offline',
+    phone.getText(t('errors.offline')),
+  );
+});
+
+test('a sign-out that loses data', async ({
+  driver,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const phone = await openPhone(driver);
+  await stallRequests(phone, /api\/addresses\//);
+  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
+  await phone.pressButton(t('common.settings'));
+  await phone.pressButton(t('settings.data.import'));
+  await phone.pickFile(
+    t('importExport.chooseFile'),
+    'codes.csv',
+    'Name,Address\nCedar Place,400 Cedar Street\nOld Mill,behind the old mill',
+  );
+  await phone.pressButton(t('importExport.preview.addAddresses', { count: 1 }));
+  await phone.getText(t('importExport.drafts.title', { count: 1 })).waitFor();
+  await phone.pressButton(t('common.back'));
+  await phone.pressButton(t('settings.signOut.label'));
+  await capture(
+    'settings-sign-out-unsynced',
+    phone.getText(t('settings.signOut.drafts', { count: 1 })),
+  );
+});
+
+test('a slow upload', async ({ driver, openPhone, capture, t }) => {
+  const phone = await openPhone(driver);
+  await phone.getRow('Maple Court').waitFor();
+  await phone.updateDevice({ isOnline: false });
+  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
+  await phone.getText(t('address.editor.saved')).waitFor({ state: 'hidden' });
+  await stallRequests(phone, /api\/addresses\//);
+  await phone.updateDevice({ isOnline: true });
+  await capture(
+    'sync-uploading',
+    phone.getText(t('sync.banner.syncing', { count: 1 })),
+  );
+});
+
+test('full storage', async ({ driver, openPhone, capture, t }) => {
+  const phone = await openPhone(driver);
+  await phone.getRow('Maple Court').waitFor();
+  await phone.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+  await createAddress(driver, LONG_STOP);
+  await capture(
+    'sync-write-failed',
+    phone.getText(t('sync.banner.writeFailed')),
+  );
+});
+
+test('six sync conflicts', async ({ driver, openPhone, capture, t }) => {
+  const addresses = await fetchAddresses(driver);
+  const phone = await openPhone(driver);
+  await phone.getRow('Maple Court').waitFor();
+  await phone.updateDevice({ isOnline: false });
+  for (const address of addresses) {
+    await phone.editAddress(address.label, t('common.gateCode'), '1');
+    await driver.client.put(`/addresses/${address.id}`, {
+      ...address,
+      updatedAt: new Date(Date.now() + 5000).toISOString(),
+    });
+  }
+  await phone.updateDevice({ isOnline: true });
+  await capture(
+    'sync-conflicts',
+    phone.getText(t('sync.conflict.more', { count: 1 })),
   );
 });

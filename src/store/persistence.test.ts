@@ -2,6 +2,7 @@ import { buildAddressFields } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes';
 import storedValuesV1 from '../../test/fixtures/storage-v1.json';
 import {
+  addImportDraft,
   flushPromises,
   getAddress,
   getAddresses,
@@ -21,7 +22,6 @@ import {
   deleteAddresses,
   saveAddress,
 } from '../modules/address/store/address.thunk';
-import { addImportDrafts } from '../modules/import-export/store/import-draft.slice';
 import { selectSettings } from '../modules/settings/store/settings.selector';
 import { settingsChanged } from '../modules/settings/store/settings.slice';
 import {
@@ -71,29 +71,28 @@ describe('restart', () => {
 
   it('keeps import drafts', async () => {
     const phone = await createOfflinePhone();
-    const draft = { id: 'draft-1', rowNumber: 2, fields: buildAddressFields() };
-    phone.store.dispatch(addImportDrafts([draft]));
+    const draft = addImportDraft(phone);
     await phone.runtime.flushStorage();
 
     const restarted = await restartTestRuntime(phone);
 
     expect(restarted.store.getState().importDrafts).toEqual({
-      ids: ['draft-1'],
-      entities: { 'draft-1': draft },
+      ids: [draft.id],
+      entities: { [draft.id]: draft },
     });
   });
 
   it('writes unflushed state when the app enters the background', async () => {
+    // The timer that redux-persist writes on never fires, as on Android.
+    jest.useFakeTimers({ doNotFake: ['setTimeout'] });
     const phone = await createOfflinePhone();
     phone.store.dispatch(settingsChanged({ backgroundAlerts: false }));
-    const writeCount = phone.services.storage.writes.length;
+    phone.services.storage.writes = [];
 
-    jest.useFakeTimers();
     phone.services.lifecycle.setForeground(false);
-    jest.useRealTimers();
     await flushPromises();
 
-    expect(phone.services.storage.writes.slice(writeCount)).toMatchObject([
+    expect(phone.services.storage.writes).toMatchObject([
       { value: expect.stringContaining('"backgroundAlerts":false') },
     ]);
   });

@@ -135,6 +135,18 @@ describe('magic link', () => {
     ]);
   });
 
+  it('clears the e-mail error once the e-mail is valid', async () => {
+    await renderSignedOut();
+    await pressButton('E-mail me a sign-in link');
+    await screen.findByText('Enter your e-mail.');
+
+    await fillField('E-mail', TEST_EMAIL);
+
+    await waitFor(() =>
+      expect(screen.queryByText('Enter your e-mail.')).not.toBeOnTheScreen(),
+    );
+  });
+
   it('can be sent again after 30 s', async () => {
     const phone = await renderSignedOut();
     await fillField('E-mail', TEST_EMAIL);
@@ -224,6 +236,37 @@ describe('Change password', () => {
     await submitChange('wrong password');
 
     await expectText('That isn’t your current password.');
+  });
+});
+
+describe('Change password after a link sign-in', () => {
+  async function openPasswordScreen() {
+    const phone = await createTestRuntime();
+    phone.api.state.verifiedUserIds.add(phone.userId);
+    await renderApp(phone);
+    await openLink(phone, phone.api.createLinkToken(TEST_EMAIL));
+    await pressButton('Settings');
+    await pressButton('Change password');
+    return phone;
+  }
+
+  it('saves without the current password', async () => {
+    await openPasswordScreen();
+
+    await fillField('New password', 'a new password');
+    await pressButton('Save password');
+
+    await expectText('Password saved');
+  });
+
+  it('asks for the current password when the server requires it again', async () => {
+    const { api } = await openPasswordScreen();
+    api.state.passwordResetTokens.clear();
+
+    await fillField('New password', 'a new password');
+    await pressButton('Save password');
+
+    await expectText('Enter your password.');
   });
 });
 

@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../test/fakes';
 import {
+  addImportDraft,
   delayNextResponse,
   flushPromises,
   getAddresses,
@@ -15,6 +16,7 @@ import {
   type TestRuntime,
 } from '../../../test/test-runtime';
 import { selectIsMonitoring } from '../alert/store/alert.selector';
+import { selectPendingDrafts } from '../import-export/store/import-draft.selector';
 import { selectUser } from './store/session.selector';
 
 const OTHER_EMAIL = 'omar@example.com';
@@ -130,6 +132,15 @@ describe('sign-out', () => {
     expect(phone.api.state.userIdsByToken.size).toBe(0);
   });
 
+  it('clears the query cache', async () => {
+    const { queryClient, session } = (await createTestRuntime()).runtime;
+    queryClient.setQueryData(['entries'], []);
+
+    await session.signOut();
+
+    expect(queryClient.getQueryData(['entries'])).toBeUndefined();
+  });
+
   it("discards a late pull of the previous user's addresses", async () => {
     const phone = await createTestRuntime();
     phone.api.putAddress(phone.userId, {});
@@ -144,6 +155,15 @@ describe('sign-out', () => {
 
     expect(getAddresses(phone)).toEqual([]);
   });
+});
+
+it('clears the stored data when the account is deleted', async () => {
+  const phone = await createTestRuntime();
+  await saveAddressAndSync(phone);
+
+  await phone.runtime.session.deleteAccount();
+
+  expect(getStoredKeys(phone)).toEqual([]);
 });
 
 describe('keychain', () => {
@@ -210,6 +230,25 @@ describe('magic link', () => {
     expect([...phone.api.state.userIdsByToken.values()]).toEqual([
       phone.userId,
     ]);
+  });
+
+  it("removes the previous user's synced data in a switch", async () => {
+    const phone = await createTestRuntime();
+    await saveAddressAndSync(phone);
+
+    await openLink(phone, OTHER_EMAIL, true);
+
+    expect(getStoredKeys(phone).join()).not.toContain(phone.userId);
+  });
+
+  it("keeps the previous user's import drafts through a switch", async () => {
+    const phone = await createTestRuntime();
+    const draft = addImportDraft(phone);
+    await openLink(phone, OTHER_EMAIL, true);
+
+    await signIn(phone, TEST_EMAIL);
+
+    expect(selectPendingDrafts(phone.store.getState())).toEqual([draft]);
   });
 
   it("keeps the previous user's pending edits through a switch", async () => {

@@ -79,6 +79,19 @@ describe('an offline change that is older than the other phone’s', () => {
     expect(getConflictKinds(first)).toEqual(['deleteLostToEdit']);
   });
 
+  it('loses an unshare to an edit with the same fields, and reports it', async () => {
+    const { first, second, id } = await createPhonePair({ shared: true });
+    first.services.network.setOnline(false);
+    await saveAddressAndSync(first, { id, shared: false });
+    advanceClock();
+    await saveAddressAndSync(second, { id });
+
+    await restoreNetwork(first);
+
+    expect(getAddress(first, id)?.shared).toBe(true);
+    expect(getConflictKinds(first)).toEqual(['editLostToEdit']);
+  });
+
   it('is still reported after a restart', async () => {
     const { first, second, id } = await createPhonePair();
     first.services.network.setOnline(false);
@@ -91,6 +104,18 @@ describe('an offline change that is older than the other phone’s', () => {
 
     expect(getConflictKinds(restarted)).toHaveLength(1);
   });
+});
+
+it("takes the server's version in a tie", async () => {
+  const phone = await createTestRuntime();
+  phone.services.network.setOnline(false);
+  const id = await saveAddressAndSync(phone, { gateCode: '1111' });
+  const { updatedAt } = getAddress(phone, id)!;
+  phone.api.putAddress(phone.userId, { id, gateCode: '2222', updatedAt });
+
+  await restoreNetwork(phone);
+
+  expect(getAddress(phone, id)?.gateCode).toBe('2222');
 });
 
 it('removes an address that another phone deleted', async () => {

@@ -204,6 +204,20 @@ describe('sharing', () => {
     expect(getRequests(phone, 'PUT').at(-1)?.body).not.toHaveProperty('shared');
   });
 
+  it('keeps an unshare made while the share is in flight', async () => {
+    const phone = await createTestRuntime();
+    const id = await saveAddressAndSync(phone);
+    const releaseResponse = delayNextResponse(phone, 'PUT');
+    await phone.store.dispatch(setAddressShared({ id, shared: true }));
+    await flushPromises();
+
+    await phone.store.dispatch(setAddressShared({ id, shared: false }));
+    releaseResponse();
+    await runSync(phone);
+
+    expect(phone.api.state.entryRows.size).toBe(0);
+  });
+
   it('keeps an offline share change through a later edit', async () => {
     const phone = await createTestRuntime();
     const id = await saveAddressAndSync(phone);

@@ -8,7 +8,7 @@ import type {
 import type { Persistence } from '../../../store/persistence';
 import { createSerialQueue } from '../../../store/serial-queue';
 import type { AppStore } from '../../../store/store';
-import { selectUnsyncedCount } from '../../sync/store/sync.selector';
+import { selectHasLocalOnlyData } from '../../sync/store/sync.selector';
 import { deleteAccount } from '../repositories/account.repository';
 import {
   revokeSession,
@@ -30,7 +30,7 @@ export interface SessionManager {
   restore(): Promise<void>;
   /** Discards unreadable stored data, so that sync downloads it again. */
   resetStoredData(): Promise<void>;
-  /** Signs another user out first, and keeps that user's data if it has unsynced changes. */
+  /** Signs another user out first, and keeps that user's data if part of it exists only on this phone. */
   start(session: AuthResponse): Promise<void>;
   /** Resolves to null when the link is for another account and `confirmSwitch` resolves to false. */
   signInWithLink(
@@ -97,7 +97,7 @@ export function createSessionManager({
 
   async function startSession(session: AuthResponse): Promise<void> {
     if (isAnotherUserSignedIn(session.user)) {
-      await signOut({ keepsData: selectUnsyncedCount(store.getState()) > 0 });
+      await signOut({ keepsData: selectHasLocalOnlyData(store.getState()) });
     }
     await sessionStorage.save(session);
     await restoreSession();

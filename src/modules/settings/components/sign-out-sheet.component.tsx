@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice } from '../../../shared/components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useRuntime } from '../../../store/runtime.context';
-import { selectUnsyncedCount } from '../../sync/store/sync.selector';
+import { selectPendingDrafts } from '../../import-export/store/import-draft.selector';
+import {
+  selectHasLocalOnlyData,
+  selectUnsyncedCount,
+} from '../../sync/store/sync.selector';
 import { retrySync } from '../../sync/store/sync.thunk';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -12,23 +16,26 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const { session } = useRuntime();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const draftCount = useAppSelector(selectPendingDrafts).length;
+  const hasLocalOnlyData = useAppSelector(selectHasLocalOnlyData);
   const signOut = useMutation({ mutationFn: session.signOut });
-  const hasUnsynced = unsyncedCount > 0;
   return (
     <ConfirmSheet
       isVisible
       icon="log-out-outline"
-      tone={hasUnsynced ? 'danger' : 'info'}
+      tone={hasLocalOnlyData ? 'danger' : 'info'}
       title={t('settings.signOut.title')}
       message={t('settings.signOut.message')}
       confirmLabel={t(
-        hasUnsynced ? 'settings.signOut.discard' : 'settings.signOut.label',
+        hasLocalOnlyData
+          ? 'settings.signOut.discard'
+          : 'settings.signOut.label',
       )}
       isLoading={signOut.isPending}
       onConfirm={signOut.mutate}
       onClose={onClose}
     >
-      {hasUnsynced && (
+      {unsyncedCount > 0 && (
         <Notice
           tone="danger"
           icon="cloud-offline-outline"
@@ -37,6 +44,13 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
             label: t('common.retry'),
             onPress: () => dispatch(retrySync()),
           }}
+        />
+      )}
+      {draftCount > 0 && (
+        <Notice
+          tone="danger"
+          icon="location-outline"
+          message={t('settings.signOut.drafts', { count: draftCount })}
         />
       )}
     </ConfirmSheet>

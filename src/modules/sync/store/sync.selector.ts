@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../../store/root-reducer';
 import { selectAddressRecords } from '../../address/store/address.selector';
+import { selectPendingDrafts } from '../../import-export/store/import-draft.selector';
 import type { SyncStatus } from './sync-status.slice';
 import type { SyncConflict } from './sync.slice';
 
@@ -25,6 +26,11 @@ export function selectRejectedCount(state: RootState): number {
 /** The number of address changes that exist only on this phone. */
 export function selectUnsyncedCount(state: RootState): number {
   return selectPendingCount(state) + selectRejectedCount(state);
+}
+
+/** Whether removing the user's stored data would lose something that the server does not have. */
+export function selectHasLocalOnlyData(state: RootState): boolean {
+  return selectUnsyncedCount(state) + selectPendingDrafts(state).length > 0;
 }
 
 export function selectSyncStatus(state: RootState): SyncStatus {

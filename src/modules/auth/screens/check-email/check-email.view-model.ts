@@ -20,7 +20,9 @@ export function useCheckEmailViewModel(email: string): CheckEmailViewModel {
   const [resendAtMs, setResendAtMs] = useState(
     () => Date.now() + RESEND_DELAY_MS,
   );
-  const [remainingSeconds, setRemainingSeconds] = useState(0);
+  const [remainingSeconds, setRemainingSeconds] = useState(
+    RESEND_DELAY_MS / 1000,
+  );
 
   useEffect(() => {
     function updateRemainingSeconds(): void {

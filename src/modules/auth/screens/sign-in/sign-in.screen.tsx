@@ -50,6 +50,7 @@ export function SignInScreen(): ReactNode {
         <EmailField
           control={viewModel.control}
           name="email"
+          onChangeText={viewModel.revalidateEmail}
           onSubmitEditing={viewModel.focusPassword}
         />
         <PasswordField

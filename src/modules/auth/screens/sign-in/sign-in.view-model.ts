@@ -26,6 +26,7 @@ interface SignInViewModel {
   error: Error | null;
   isSigningIn: boolean;
   isSendingLink: boolean;
+  revalidateEmail(): void;
   focusPassword(): void;
   submitForm(): void;
   sendLink(): void;
@@ -63,12 +64,20 @@ export function useSignInViewModel(): SignInViewModel {
     }
   }
 
+  /** The form revalidates by itself only after a submit, which `sendLink` is not. */
+  function revalidateEmail(): void {
+    if (form.getFieldState('email').invalid) {
+      form.trigger('email');
+    }
+  }
+
   return {
     control: form.control,
     endReason,
     error: signInRequest.error ?? linkRequest.error,
     isSigningIn: signInRequest.isPending,
     isSendingLink: linkRequest.isPending,
+    revalidateEmail,
     focusPassword: () => form.setFocus('password'),
     submitForm: form.handleSubmit(values => {
       linkRequest.reset();

@@ -1,10 +1,14 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { saveAddressAndSync } from '../../../../../test/phone-actions';
+import {
+  addImportDraft,
+  saveAddressAndSync,
+} from '../../../../../test/phone-actions';
 import {
   fillField,
   pressButton,
@@ -14,6 +18,7 @@ import {
   createTestRuntime,
   type TestRuntime,
 } from '../../../../../test/test-runtime';
+import { selectSettings } from '../../store/settings.selector';
 
 async function openSettings(existingPhone?: TestRuntime) {
   const phone = existingPhone ?? (await createTestRuntime());
@@ -45,6 +50,36 @@ it('shows the alert distance in the chosen units', async () => {
   await chooseOption(/^Units/, /Metric/);
 
   expect(await screen.findByText('161 m')).toBeOnTheScreen();
+});
+
+it('explains when the arrival alert is skipped', async () => {
+  await openSettings();
+
+  expect(
+    await screen.findByText(/GPS accuracy is worse than 150 ft/),
+  ).toBeOnTheScreen();
+});
+
+it('saves the appearance to the account', async () => {
+  const phone = await openSettings();
+
+  await chooseOption(/^Appearance/, /Dark/);
+
+  await waitFor(() =>
+    expect(getServerUser(phone)?.settings.appearance).toBe('dark'),
+  );
+});
+
+it.each([
+  ['Voice alerts', 'voiceEnabled'],
+  ['Background alerts', 'backgroundAlerts'],
+] as const)('turns %s off', async (label, settingName) => {
+  const { store } = await openSettings();
+  const toggle = await screen.findByLabelText(label);
+
+  await act(async () => fireEvent(toggle, 'valueChange', false));
+
+  expect(selectSettings(store.getState())[settingName]).toBe(false);
 });
 
 it('saves the default alert distance to the account', async () => {
@@ -99,6 +134,20 @@ it('warns before a sign-out discards a pending edit', async () => {
   await pressButton('Sign out anyway');
 
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+it('warns before a sign-out discards an import draft', async () => {
+  const phone = await createTestRuntime();
+  addImportDraft(phone);
+  await openSettings(phone);
+
+  await pressButton('Sign out');
+
+  expect(
+    await screen.findByText(
+      '1 imported address has no pin yet and will be lost.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 it('deletes the account after a confirmation', async () => {
