@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from gatecue.accounts.models import AuthSession, DeletedAccount, User
@@ -19,6 +19,13 @@ JWT_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 BEARER_CHALLENGE = {"WWW-Authenticate": "Bearer"}
+
+# Built once, because every request runs it. The session is null if it was revoked.
+SELECT_IDENTITY = (
+    select(User, AuthSession)
+    .outerjoin(AuthSession, AuthSession.id == bindparam("session_id"))
+    .where(User.id == bindparam("user_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -64,27 +71,21 @@ def authenticate_token(session: Session, token: str) -> Identity:
 
     user_id = UUID(claims["sub"])
     row = session.execute(
-        select(User, AuthSession)
-        .outerjoin(AuthSession, and_(AuthSession.id == UUID(claims["sid"]), ~is_session_expired()))
-        .where(User.id == user_id)
+        SELECT_IDENTITY, {"user_id": user_id, "session_id": UUID(claims["sid"])}
     ).one_or_none()
     if row is None:
         raise build_missing_user_error(session, user_id)
     user, auth_session = row
-    if auth_session is None:
+    now = get_current_time()
+    if auth_session is None or now - auth_session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise build_unauthorized_error()
 
-    now = get_current_time()
     if now - auth_session.last_used_at > LAST_USED_RESOLUTION:
         session.execute(
             update(AuthSession).where(AuthSession.id == auth_session.id).values(last_used_at=now)
         )
         session.commit()
     return Identity(user, auth_session)
-
-
-def is_session_expired() -> ColumnElement[bool]:
-    return AuthSession.last_used_at < get_current_time() - SESSION_IDLE_TIMEOUT
 
 
 def revoke_sessions(session: Session, user_id: UUID, *conditions: ColumnElement[bool]) -> None:

@@ -5,7 +5,7 @@ from gatecue.accounts.magic_links import create_link_token, get_account_language
 from gatecue.accounts.mail import build_link_message, send_message
 from gatecue.accounts.models import AuthSession, MagicLink
 from gatecue.accounts.schemas import Language
-from gatecue.accounts.sessions import is_session_expired
+from gatecue.accounts.sessions import SESSION_IDLE_TIMEOUT
 from gatecue.clock import get_current_time
 from gatecue.database import open_session
 from gatecue.worker import celery_app
@@ -26,7 +26,10 @@ def send_magic_link(email: str, language: Language | None) -> None:
 
 @celery_app.task
 def delete_expired_credentials() -> None:
+    now = get_current_time()
     with open_session() as session:
-        session.execute(delete(MagicLink).where(MagicLink.expires_at <= get_current_time()))
-        session.execute(delete(AuthSession).where(is_session_expired()))
+        session.execute(delete(MagicLink).where(MagicLink.expires_at <= now))
+        session.execute(
+            delete(AuthSession).where(AuthSession.last_used_at < now - SESSION_IDLE_TIMEOUT)
+        )
         session.commit()

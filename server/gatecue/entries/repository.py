@@ -6,10 +6,12 @@ from uuid import UUID
 
 from geoalchemy2 import Geography
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Double,
     Select,
     Uuid,
+    any_,
     bindparam,
     case,
     cast,
@@ -27,7 +29,13 @@ from gatecue.entries.schemas import SharedEntry
 MAX_RESULT_COUNT = 50
 METERS_PER_MILE = 1609.344
 
+Number = float | ColumnElement[float]
+
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+ENTRY_IDS = bindparam("entry_ids", type_=ARRAY(Uuid))
+LAT = bindparam("lat", type_=Double[float])
+LNG = bindparam("lng", type_=Double[float])
+RADIUS_MI = bindparam("radius_mi", type_=Double[float])
 IS_CONFIRMATION_OF_ENTRY = Confirmation.entry_id == Entry.id
 IS_REPORT_OF_ENTRY = Report.entry_id == Entry.id
 
@@ -53,53 +61,59 @@ SELECT_SHARED_ENTRIES = select(
 )
 
 
-def build_point(lat: float, lng: float) -> ColumnElement[Any]:
+def build_point(lat: Number, lng: Number) -> ColumnElement[Any]:
     return cast(func.ST_MakePoint(lng, lat), Geography("POINT", srid=4326))
 
 
-def build_distance(lat: float, lng: float) -> ColumnElement[float]:
+def build_distance(lat: Number, lng: Number) -> ColumnElement[float]:
     """Great-circle meters. Ordering by this operator is a KNN scan of the GiST index."""
     return Entry.location.op("<->", return_type=Double[float]())(build_point(lat, lng))
 
 
-def fetch_entries(
-    session: Session, viewer_id: UUID, statement: Select[*tuple[Any, ...]]
-) -> list[SharedEntry]:
-    rows = session.execute(statement, {"viewer_id": viewer_id})
-    return [SharedEntry.model_validate(row._asdict()) for row in rows]
-
-
-def find_entry(session: Session, viewer_id: UUID, entry_id: UUID) -> SharedEntry | None:
-    is_visible = ~Entry.is_hidden | (Entry.contributor_id == VIEWER_ID)
-    statement = SELECT_SHARED_ENTRIES.where(Entry.id == entry_id, is_visible)
-    return next(iter(fetch_entries(session, viewer_id, statement)), None)
-
-
-def list_active_entries(
-    session: Session, viewer_id: UUID, entry_ids: Sequence[UUID]
-) -> list[SharedEntry]:
-    """Return the entries in the order of `entry_ids`."""
-    statement = SELECT_SHARED_ENTRIES.where(Entry.id.in_(entry_ids), ~Entry.is_hidden)
-    entries = fetch_entries(session, viewer_id, statement)
-    return sorted(entries, key=lambda entry: entry_ids.index(entry.id))
-
-
-def is_within_radius(lat: float, lng: float, radius_mi: float) -> ColumnElement[bool]:
+def is_within_radius(lat: Number, lng: Number, radius_mi: Number) -> ColumnElement[bool]:
     use_spheroid = False  # The app measures on a sphere too.
     return func.ST_DWithin(
         Entry.location, build_point(lat, lng), radius_mi * METERS_PER_MILE, use_spheroid
     )
 
 
-def select_nearby_entries(lat: float, lng: float, radius_mi: float) -> Select[*tuple[Any, ...]]:
-    return (
-        SELECT_SHARED_ENTRIES.where(~Entry.is_hidden, is_within_radius(lat, lng, radius_mi))
-        .order_by(build_distance(lat, lng))
-        .limit(MAX_RESULT_COUNT)
-    )
+# Built once, so that a request pays for neither their construction nor their cache keys.
+SELECT_VISIBLE_ENTRY = SELECT_SHARED_ENTRIES.where(
+    Entry.id == bindparam("entry_id"), ~Entry.is_hidden | (Entry.contributor_id == VIEWER_ID)
+)
+SELECT_ACTIVE_ENTRIES = SELECT_SHARED_ENTRIES.where(
+    Entry.id == any_(ENTRY_IDS), ~Entry.is_hidden
+).order_by(func.array_position(ENTRY_IDS, Entry.id))
+SELECT_NEARBY_ENTRIES = (
+    SELECT_SHARED_ENTRIES.where(~Entry.is_hidden, is_within_radius(LAT, LNG, RADIUS_MI))
+    .order_by(build_distance(LAT, LNG))
+    .limit(MAX_RESULT_COUNT)
+)
+
+
+def fetch_entries(
+    session: Session, statement: Select[*tuple[Any, ...]], **parameters: object
+) -> list[SharedEntry]:
+    rows = session.execute(statement, parameters)
+    names = list(rows.keys())
+    return [SharedEntry.model_validate(dict(zip(names, row, strict=True))) for row in rows]
+
+
+def find_entry(session: Session, viewer_id: UUID, entry_id: UUID) -> SharedEntry | None:
+    entries = fetch_entries(session, SELECT_VISIBLE_ENTRY, viewer_id=viewer_id, entry_id=entry_id)
+    return entries[0] if entries else None
+
+
+def list_active_entries(
+    session: Session, viewer_id: UUID, entry_ids: Sequence[UUID]
+) -> list[SharedEntry]:
+    """Return the entries in the order of `entry_ids`."""
+    return fetch_entries(session, SELECT_ACTIVE_ENTRIES, viewer_id=viewer_id, entry_ids=entry_ids)
 
 
 def list_nearby_entries(
     session: Session, viewer_id: UUID, lat: float, lng: float, radius_mi: float
 ) -> list[SharedEntry]:
-    return fetch_entries(session, viewer_id, select_nearby_entries(lat, lng, radius_mi))
+    return fetch_entries(
+        session, SELECT_NEARBY_ENTRIES, viewer_id=viewer_id, lat=lat, lng=lng, radius_mi=radius_mi
+    )

@@ -76,7 +76,7 @@ def find_text_matches(
     """Return the first `limit` matches in `order`.
 
     Sorting is slow for common text and scanning is slow for rare text. The planner cannot tell
-    which it has, because street names cluster by place, so each is tried with a bound.
+    which it has, because street names cluster by location, so each is tried with a bound.
     """
     entry_ids, match_count = sort_matches(session, clauses, order, limit, MAX_SORTED_MATCH_COUNT)
     if match_count < MAX_SORTED_MATCH_COUNT:
