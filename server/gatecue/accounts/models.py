@@ -20,7 +20,7 @@ class User(Base):
     password_hash: Mapped[str | None]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
     settings: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    # Incremented by each address write, under this row's lock, so revisions commit in order.
+    # Raised by each address write, under this row's lock, so revisions commit in order.
     address_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

@@ -1,7 +1,8 @@
-"""Last-write-wins storage. Each write holds the owner's row lock and takes the next revision."""
+"""Last-write-wins storage. Each write holds the owner's row lock and takes a higher revision."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from time import time_ns
 from typing import TypeVar
 from uuid import UUID
 
@@ -31,7 +32,10 @@ def clamp_client_time(time: datetime) -> datetime:
 
 def allocate_revision(session: Session, locked_owner: User) -> int:
     publish_event(session, locked_owner.id, EventType.ADDRESSES_CHANGED)
-    locked_owner.address_revision += 1
+    # A plain counter would repeat revisions after a restore from a backup, and phones whose
+    # cursors had passed them would skip the new writes.
+    now_microseconds = time_ns() // 1000
+    locked_owner.address_revision = max(locked_owner.address_revision + 1, now_microseconds)
     return locked_owner.address_revision
 
 

@@ -4,6 +4,15 @@ from gatecue.addresses import service
 from tests.support.drivers import format_time, get_error, get_values
 
 
+def get_cursor_of_lost_write(session, driver):
+    """Save and pull an address, then roll the database back, as a restore from a backup does."""
+    backup = session.connection().begin_nested()
+    driver.save_address()
+    cursor = driver.pull_changes()["cursor"]
+    backup.rollback()
+    return cursor
+
+
 def test_pull_returns_only_changes_after_the_cursor(driver):
     driver.save_address()
     cursor = driver.pull_changes()["cursor"]
@@ -46,10 +55,20 @@ def test_pull_excludes_the_changes_of_another_user(driver, other_driver):
     assert (changes["addresses"], changes["deletedIds"]) == (own_addresses, [])
 
 
-def test_cursor_ahead_of_a_restored_database_pulls_everything(driver):
+def test_cursor_ahead_of_a_restored_database_pulls_everything(session, driver):
     address = driver.save_address()
 
-    assert driver.pull_changes("999")["addresses"] == [address]
+    lost_cursor = get_cursor_of_lost_write(session, driver)
+
+    assert driver.pull_changes(lost_cursor)["addresses"] == [address]
+
+
+def test_cursor_from_before_a_restore_skips_no_later_write(session, driver):
+    lost_cursor = get_cursor_of_lost_write(session, driver)
+
+    addresses = [driver.save_address(), driver.save_address()]
+
+    assert driver.pull_changes(lost_cursor)["addresses"] == addresses
 
 
 def test_pull_rejects_a_time_as_the_cursor(driver):
