@@ -14,6 +14,8 @@ from gatecue.settings import get_settings
 
 # Longer than a proxy keeps an idle connection, so the server never closes one as it is reused.
 KEEP_ALIVE_SECONDS = 130
+# Uvicorn kills a worker that has not imported the app by then; its default of 5 s is too short.
+WORKER_HEALTH_CHECK_SECONDS = 60
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command("import-addresses")(import_addresses)
@@ -46,7 +48,10 @@ def serve_api(
         reload=reload,
         reload_dirs=[str(Path(__file__).parent)] if reload else None,
         log_config=LOGGING_CONFIG,
+        # A phone's HTTP cache would keep codes and notes on disk after sign-out.
+        headers=[("Cache-Control", "no-store")],
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_SECONDS,
         ws_max_size=MAX_BODY_BYTES,
     )
 

@@ -22,3 +22,7 @@ def test_migrate_reports_an_unreachable_database_in_one_line_without_the_passwor
     assert exit_code == 1
     assert line.startswith("Cannot connect to PostgreSQL")
     assert "hunter2" not in line
+
+
+def test_serve_forbids_caching_of_responses(live_driver):
+    assert live_driver.get("/addresses").headers["Cache-Control"] == "no-store"
