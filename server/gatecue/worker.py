@@ -1,4 +1,4 @@
-"""The Celery application: `celery -A gatecue.worker worker --beat`."""
+"""The Celery application of the `worker` and `beat` commands: `celery -A gatecue.worker`."""
 
 import logging.config
 from datetime import timedelta
@@ -6,10 +6,13 @@ from typing import Any
 
 from celery import Celery, signals
 from celery.canvas import Signature
+from celery.exceptions import Retry
 from fastapi import BackgroundTasks
 
-from gatecue.logs import LOGGING_CONFIG
+from gatecue.logs import LOGGING_CONFIG, describe_exception
 from gatecue.settings import get_settings
+
+logger = logging.getLogger(__name__)
 
 BROKER_TIMEOUT_SECONDS = 2
 CLEANUP_TASKS = [
@@ -47,6 +50,12 @@ celery_app.add_defaults(build_celery_config)
 @signals.setup_logging.connect
 def configure_logging(**signal_arguments: object) -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
+
+
+@signals.task_retry.connect
+def log_retry_cause(reason: Retry, **signal_arguments: object) -> None:
+    """Celery's own line gives only the exception's message, which the formatter omits."""
+    logger.warning("A task will be retried after %s.", describe_exception(reason.exc or reason))
 
 
 def enqueue_task(signature: "Signature[None]", background_tasks: BackgroundTasks) -> None:

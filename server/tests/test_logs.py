@@ -60,3 +60,11 @@ def test_logged_task_failure_omits_the_exception_message(settings, log_output):
 
     assert "ValueError" in log_output.getvalue()
     assert gate_code not in log_output.getvalue()
+
+
+def test_logged_task_retry_names_the_exception_type(client, mailbox, log_output):
+    mailbox.refusals_remaining = 1
+
+    request_link_token(client, mailbox, "logged@example.com")
+
+    assert "smtplib.SMTPDataError" in log_output.getvalue()
