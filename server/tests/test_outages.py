@@ -40,10 +40,9 @@ def post_magic_link(server, email):
     return server.client.post("/auth/magic", json={"email": email}, timeout=APP_TIMEOUT_SECONDS)
 
 
-def test_health_is_204_while_the_database_is_up(client):
-    assert [client.request(method, "/health").status_code for method in ("GET", "HEAD")] == [
-        204
-    ] * 2
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+def test_health_is_204_while_the_database_is_up(client, method):
+    assert client.request(method, "/health").status_code == 204
 
 
 def test_requests_get_503_while_the_database_is_down(database_proxy, proxied_server):

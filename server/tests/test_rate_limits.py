@@ -5,8 +5,8 @@ from fastapi.testclient import TestClient
 
 from gatecue.errors import ApiError
 from gatecue.rate_limits import RateLimiter
-from tests.support.drivers import PASSWORD, get_error, post_signin
-from tests.support.processes import HOST, find_free_port
+from tests.support.drivers import PASSWORD, get_error
+from tests.support.processes import HOST, RATE_LIMIT_NAMES, find_free_port
 
 ENTRY_PATH = "/entries/00000000-0000-4000-8000-000000000000"
 CREDENTIALS = {"email": "rosa@example.com", "password": PASSWORD, "displayName": "Rosa"}
@@ -14,8 +14,8 @@ CREDENTIALS = {"email": "rosa@example.com", "password": PASSWORD, "displayName":
 
 @pytest.fixture(autouse=True)
 def allow_one_request(driver, other_driver, settings, monkeypatch):
-    for name in ("signin", "signup", "links", "reports", "imports", "hub_reads"):
-        monkeypatch.setattr(settings, f"rate_limit_{name}", "1/hour")
+    for name in RATE_LIMIT_NAMES:
+        monkeypatch.setattr(settings, name, "1/hour")
 
 
 @pytest.mark.parametrize(
@@ -53,12 +53,20 @@ def test_hub_reads_are_counted_per_user(driver, other_driver):
     assert other_driver.get("/entries?q=oak").status_code == 200
 
 
-def test_signin_is_limited_per_email_across_client_addresses(client, driver):
-    post_signin(client, driver.email)
+@pytest.mark.parametrize("path", ["/auth/signin", "/auth/magic"])
+def test_route_is_limited_per_email_across_client_addresses(client, mailbox, path):
+    client.post(path, json=CREDENTIALS)
 
     second_client = TestClient(client.app, client=("192.0.2.7", 50000))
 
-    assert post_signin(second_client, driver.email).status_code == 429
+    assert second_client.post(path, json=CREDENTIALS).status_code == 429
+
+
+@pytest.mark.parametrize("path", ["/auth/signin", "/auth/magic"])
+def test_route_is_limited_per_client_address_across_emails(client, mailbox, path):
+    client.post(path, json=CREDENTIALS)
+
+    assert client.post(path, json=CREDENTIALS | {"email": "omar@example.com"}).status_code == 429
 
 
 def test_limit_applies_per_process_while_redis_is_down(settings):

@@ -83,6 +83,15 @@ def test_delete_defaults_to_the_current_time(driver):
     assert driver.pull_changes()["deletedIds"] == [address["id"]]
 
 
+def test_delete_time_far_ahead_does_not_block_a_later_edit(driver):
+    address_id = driver.save_address()["id"]
+    driver.delete_address(address_id, "2999-01-01T00:00:00Z")
+
+    edit_time = datetime.now(UTC) + timedelta(minutes=1)
+
+    assert driver.put_address(address_id, updatedAt=edit_time.isoformat()).status_code == 200
+
+
 @pytest.mark.parametrize("seconds", [1, 2])
 def test_delete_loses_to_an_edit_that_is_not_older(driver, seconds):
     address = driver.save_address(updatedAt=format_time(2))

@@ -67,6 +67,10 @@ def test_owner_cannot_report(entry, driver):
     assert get_error(driver.report_entry(entry["id"])) == (403, "own_entry")
 
 
+def test_report_rejects_an_unknown_reason(entry, other_driver):
+    assert get_error(other_driver.report_entry(entry["id"], "spam")) == (422, "validation_failed")
+
+
 def test_report_hides_entry_at_third_distinct_user(entry, driver, reporters):
     statuses = []
     for reporter in reporters:
@@ -120,6 +124,10 @@ def test_hidden_entry_is_absent_by_id(hidden_entry, other_driver):
 
 def test_hidden_entry_cannot_be_confirmed(hidden_entry, other_driver):
     assert get_error(other_driver.confirm_entry(hidden_entry["id"])) == (404, "not_found")
+
+
+def test_hidden_entry_cannot_be_reported(hidden_entry, other_driver):
+    assert get_error(other_driver.report_entry(hidden_entry["id"])) == (404, "not_found")
 
 
 @pytest.mark.parametrize(

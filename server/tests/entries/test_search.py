@@ -60,6 +60,13 @@ def test_search_covers_the_labels_of_own_entries(driver):
     assert get_values(driver.search_entries("cafe"), "id") == [entry["id"]]
 
 
+def test_own_label_ranks_above_a_newer_street_match(driver, other_driver):
+    own_entry = driver.share_address(label="Oak House")
+    other_entry = other_driver.share_address(street="2 Oak Road")
+
+    assert get_values(driver.search_entries("oak"), "id") == [own_entry["id"], other_entry["id"]]
+
+
 def test_entry_that_matches_by_label_and_street_appears_once(driver):
     driver.share_address(label="Sample House", street="45 Sample Avenue")
 

@@ -44,6 +44,13 @@ def test_invalid_first_message_closes_the_socket(live_server, message):
         assert receive_close_code(socket) == 4401
 
 
+def test_socket_without_a_token_is_closed_after_the_timeout(client, monkeypatch):
+    monkeypatch.setattr("gatecue.events.router.AUTHENTICATION_TIMEOUT_SECONDS", 0)
+
+    with client.websocket_connect("/events") as socket:
+        assert socket.receive()["code"] == 1013
+
+
 @pytest.mark.parametrize(("method", "path"), [("POST", "/auth/signout"), ("DELETE", "/account")])
 def test_revoking_the_session_closes_its_socket(live_server, live_driver, method, path):
     with subscribe_to_events(live_server, live_driver) as socket:

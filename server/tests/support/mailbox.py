@@ -9,11 +9,13 @@ from tests.support.processes import HOST, find_free_port, wait_until
 class Mailbox:
     """A real SMTP server that keeps what it receives."""
 
-    def __init__(self):
+    def __init__(self, **smtp_options):
         self.port = find_free_port()
         self.messages = []
         self.refusals_remaining = 0
-        self.controller = Controller(self, hostname=HOST, port=self.port, server_hostname=HOST)
+        self.controller = Controller(
+            self, hostname=HOST, port=self.port, server_hostname=HOST, **smtp_options
+        )
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.refusals_remaining:
