@@ -47,7 +47,9 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
   it('a press without an address id is ignored', async () => {
     const { system, notifier, onPress } = launchApp(os);
     notifier.onPress(onPress);
-    await notifier.notify('Alerts are off', '', { channelName: 'Stop alerts' });
+    await notifier.notify('Alerts are off', 'You were signed out.', {
+      channelName: 'Stop alerts',
+    });
     await system.press(system.displayed[0]!);
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -82,6 +84,17 @@ describe('on Android only', () => {
     await notifier.notify('Maple Court', '#4821', OPTIONS);
     expect([...system.channels.values()]).toMatchObject([
       { name: 'Stop alerts', importance: 4, sound: 'default' },
+    ]);
+  });
+
+  it('displays the latest alerts when the user dismisses none', async () => {
+    const { system, notifier } = launchApp('android');
+    for (let stopNumber = 1; stopNumber <= 60; stopNumber += 1) {
+      await notifier.notify(`Stop ${stopNumber}`, '#4821', OPTIONS);
+    }
+    expect(system.displayed.slice(-2)).toMatchObject([
+      { title: 'Stop 59' },
+      { title: 'Stop 60' },
     ]);
   });
 

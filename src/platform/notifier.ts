@@ -23,6 +23,7 @@ export interface PhoneNotifier extends Notifier {
 /** Android freezes a channel's sound and importance; changing them requires a new id. */
 const CHANNEL_ID = 'stop-alerts';
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
+const RETAINED_NOTIFICATION_COUNT = 10;
 
 /** Notifee parses Android text as HTML, and a gate code can hold any character. */
 function escapeText(text: string): string {
@@ -34,6 +35,19 @@ function escapeText(text: string): string {
     .replaceAll('<', '&lt;')
     .replaceAll('>', '&gt;')
     .replaceAll('\n', '<br>');
+}
+
+/** Android silently drops a notification while the app displays 24 to 50, depending on the device. */
+async function cancelOldNotifications(): Promise<void> {
+  const displayedNotifications = await notifee.getDisplayedNotifications();
+  const oldIds = displayedNotifications
+    .filter(
+      ({ notification }) => notification.android?.channelId === CHANNEL_ID,
+    )
+    .sort((left, right) => Number(right.date) - Number(left.date))
+    .slice(RETAINED_NOTIFICATION_COUNT)
+    .flatMap(({ id }) => id ?? []);
+  await notifee.cancelDisplayedNotifications(oldIds);
 }
 
 export function createNotifier(deviceStorage: KeyValueStorage): PhoneNotifier {
@@ -96,6 +110,10 @@ export function createNotifier(deviceStorage: KeyValueStorage): PhoneNotifier {
     },
 
     async notify(title, body, { channelName, addressId }) {
+      if (Platform.OS === 'android') {
+        // A failure must not block the alert.
+        await cancelOldNotifications().catch(() => undefined);
+      }
       // Idempotent, and renames the channel after a change of language.
       await notifee.createChannel({
         id: CHANNEL_ID,
@@ -113,9 +131,7 @@ export function createNotifier(deviceStorage: KeyValueStorage): PhoneNotifier {
           visibility: AndroidVisibility.PRIVATE,
           smallIcon: NOTIFICATION_ICON,
           color: NOTIFICATION_COLOR,
-          style: body
-            ? { type: AndroidStyle.BIGTEXT, text: escapeText(body) }
-            : undefined,
+          style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
           pressAction: { id: 'default' },
           // Android 7 has no channels and reads these two values here.
           importance: AndroidImportance.HIGH,

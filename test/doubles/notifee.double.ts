@@ -6,6 +6,8 @@ const PRESS_EVENT_TYPE = 1;
 const NOT_DETERMINED = -1;
 const DENIED = 0;
 const AUTHORIZED = 1;
+/** The lowest limit among Android versions and manufacturers. */
+const MAX_ANDROID_NOTIFICATION_COUNT = 24;
 
 /** Follows NotifeeApiModule (Java and Objective-C) and NotifeeEventSubscriber.java. */
 export function installNotifeeDouble(phone: PhoneProcess) {
@@ -43,11 +45,21 @@ export function installNotifeeDouble(phone: PhoneProcess) {
       double.channels.set(channel.id, channel);
     },
     async displayNotification(notification: Notification) {
-      // Android drops a notification whose channel does not exist.
-      const channelId = notification.android?.channelId ?? '';
-      if (phone.os === 'ios' || double.channels.has(channelId)) {
+      const isAcceptedByAndroid =
+        double.channels.has(notification.android?.channelId ?? '') &&
+        double.displayed.length < MAX_ANDROID_NOTIFICATION_COUNT;
+      if (phone.os === 'ios' || isAcceptedByAndroid) {
         double.displayed.push(notification);
       }
+    },
+    getDisplayedNotifications: async () =>
+      double.displayed.map((notification, index) => ({
+        id: notification.id,
+        date: String(index),
+        notification,
+      })),
+    async cancelAllNotificationsWithIds(ids: (string | undefined)[]) {
+      double.displayed = double.displayed.filter(({ id }) => !ids.includes(id));
     },
     getInitialNotification: async () =>
       double.initialNotification && {
