@@ -58,6 +58,22 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
   });
 });
 
+it('stop resolves an utterance whose engine has crashed', async () => {
+  const { speech, engine, result } = await startSpeaking('android');
+  engine.hasEngineCrashed = true;
+  await speech.stop();
+  const timeout = flushPromises().then(() => 'pending');
+  expect(await Promise.race([result, timeout])).toBeUndefined();
+});
+
+it('stop cancels an utterance that has not reached the engine', async () => {
+  const { speech, engine } = launchApp('android');
+  speech.speak('Llegaste', 'es');
+  await speech.stop();
+  await flushPromises();
+  expect(engine.utterances).toEqual([]);
+});
+
 it('rejects when the Android engine reports an error', async () => {
   const { engine, result } = await startSpeaking('android');
   engine.endUtterance('tts-error');

@@ -19,7 +19,10 @@ async function stopSpeech(): Promise<void> {
 }
 
 /** `Tts.speak` resolves when the utterance is queued; only an event reports its end. */
-async function speakToEnd(text: string): Promise<void> {
+async function speakToEnd(
+  text: string,
+  stopSignal: AbortSignal,
+): Promise<void> {
   // The declared return type omits the promise.
   const queuedUtteranceId = Promise.resolve(Tts.speak(text));
   const subscriptions: { remove(): void }[] = [];
@@ -39,6 +42,8 @@ async function speakToEnd(text: string): Promise<void> {
       }
 
       queuedUtteranceId.catch(reject);
+      // An engine whose process has ended sends no `tts-cancel` event.
+      stopSignal.addEventListener('abort', () => resolve());
       listenForEnd('tts-finish', resolve);
       listenForEnd('tts-cancel', resolve);
       // The iOS module does not declare this event and logs an error for it.
@@ -59,6 +64,7 @@ async function speakToEnd(text: string): Promise<void> {
 }
 
 export function createSpeechSynthesizer(): SpeechSynthesizer {
+  let stopController = new AbortController();
   // iOS has no query for the switch, and reports it only in the foreground.
   let isSilentSwitchOn = false;
   addSilentListener(({ isMuted }) => {
@@ -67,15 +73,22 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
 
   return {
     async speak(text, language) {
+      stopController = new AbortController();
+      const { signal } = stopController;
       await Tts.getInitStatus();
       await Tts.setDefaultLanguage(VOICE_LOCALES[language]);
       // 'obey' would also silence a locked iPhone, so callers use isSilenced.
       await Tts.setIgnoreSilentSwitch('ignore');
       await Tts.setDucking(true);
-      await speakToEnd(text);
+      if (!signal.aborted) {
+        await speakToEnd(text, signal);
+      }
     },
 
-    stop: stopSpeech,
+    async stop() {
+      stopController.abort();
+      await stopSpeech();
+    },
 
     async isSilenced() {
       return Platform.OS === 'ios'

@@ -12,6 +12,8 @@ export function installSpeechDouble(phone: PhoneProcess) {
   const double = {
     hasEngine: true,
     hasAudioFocus: true,
+    /** An engine whose process has ended sends no event. */
+    hasEngineCrashed: false,
     installedLanguages: ['en-US', 'es-MX'],
     ringerMode: NORMAL_RINGER_MODE,
     silentSwitchBehavior: 'inherit',
@@ -71,7 +73,9 @@ export function installSpeechDouble(phone: PhoneProcess) {
     },
     async stop() {
       assertState(isEngineReady, 'not_ready');
-      double.endUtterance('tts-cancel');
+      if (!double.hasEngineCrashed) {
+        double.endUtterance('tts-cancel');
+      }
     },
   });
   phone.registerNativeModule('VolumeManager', {
