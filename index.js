@@ -1,6 +1,7 @@
 // Must precede uuid, which requires crypto.getRandomValues.
 import 'react-native-get-random-values';
 import notifee from '@notifee/react-native';
+import { useLayoutEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import { name as appName } from './app.json';
@@ -9,13 +10,19 @@ import { loadConfig } from './src/config';
 import { createPhoneServices } from './src/platform';
 import { createRuntime } from './src/runtime';
 
-// Android evaluates this file once per process, with or without an activity,
-// so the screens and the headless tasks share one store.
+// This file runs once per process, with or without an Android activity or an
+// iOS scene, so the screens and the background alerts share one store.
 const config = loadConfig(__DEV__);
 const services = createPhoneServices(config);
 const runtime = createRuntime(services, config);
 
-function Root() {
+// SceneDelegate.swift passes `launchUrl`.
+function Root({ launchUrl }) {
+  // A layout effect precedes the effects that subscribe to links.
+  useLayoutEffect(
+    () => services.links.setSceneLaunchUrl(launchUrl),
+    [launchUrl],
+  );
   return <App runtime={runtime} services={services} />;
 }
 

@@ -6,7 +6,7 @@ import { createClipboard } from './clipboard';
 import { createDeviceLocale } from './device-locale';
 import { createFileService } from './file-service';
 import { createKeyValueStorage } from './key-value-storage';
-import { createLinks } from './links';
+import { createLinks, type PhoneLinks } from './links';
 import {
   createLocationProvider,
   type PhoneLocationProvider,
@@ -19,6 +19,7 @@ import { createSpeechSynthesizer } from './speech-synthesizer';
 import { createTokenStore } from './token-store';
 
 export interface PhoneServices extends Services {
+  links: PhoneLinks;
   location: PhoneLocationProvider;
   notifier: PhoneNotifier;
 }

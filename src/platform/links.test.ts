@@ -3,7 +3,7 @@ import {
   startPhoneProcess,
   type OperatingSystem,
 } from '../../test/doubles/phone-process';
-import type { Links } from '../core/services';
+import type { PhoneLinks } from './links';
 
 const LINK = 'gatecue://auth/verify?token=first';
 const DESTINATION = { lat: 51.4779, lng: -0.0000001 };
@@ -11,7 +11,7 @@ const DESTINATION = { lat: 51.4779, lng: -0.0000001 };
 function launchApp(os: OperatingSystem, launchUrl: string | null = null) {
   const system = jest.mocked(startPhoneProcess(os).reactNative.Linking);
   system.getInitialURL.mockResolvedValue(launchUrl);
-  const links: Links = require('./links').createLinks();
+  const links: PhoneLinks = require('./links').createLinks();
   return { system, links, onOpen: jest.fn() };
 }
 
@@ -47,6 +47,22 @@ it('delivers a URL opened while the app runs', () => {
   const { system, links, onOpen } = launchApp('ios');
   links.onOpen(onOpen);
   system.addEventListener.mock.calls[0]![1]({ url: LINK });
+  expect(onOpen.mock.calls).toEqual([[LINK]]);
+});
+
+it('does not repeat an opened URL that Android then reports as the launch URL', async () => {
+  const { system, links, onOpen } = launchApp('android', LINK);
+  links.onOpen(onOpen);
+  system.addEventListener.mock.calls[0]![1]({ url: LINK });
+  await flushPromises();
+  expect(onOpen.mock.calls).toEqual([[LINK]]);
+});
+
+it('delivers the launch URL of an iOS scene', async () => {
+  const { links, onOpen } = launchApp('ios');
+  links.setSceneLaunchUrl(LINK);
+  links.onOpen(onOpen);
+  await flushPromises();
   expect(onOpen.mock.calls).toEqual([[LINK]]);
 });
 
