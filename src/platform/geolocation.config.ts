@@ -82,8 +82,7 @@ export function createBackgroundConfig({
     geolocation: {
       ...FOREGROUND_CONFIG.geolocation,
       locationAuthorizationRequest: 'Always',
-      // An integer, where 0 disables the timeout.
-      stopAfterElapsedMinutes: Math.max(1, Math.ceil(timeoutMinutes)),
+      stopAfterElapsedMinutes: timeoutMinutes,
     },
     app: {
       ...FOREGROUND_CONFIG.app,

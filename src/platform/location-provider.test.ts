@@ -11,7 +11,10 @@ import {
 } from '../../test/doubles/phone-process';
 import type { PhoneLocationProvider } from './location-provider';
 
-const OPTIONS = {
+const FOREGROUND_OPTIONS = {
+  serviceNotification: { title: 'Using location', message: 'For distances' },
+};
+const BACKGROUND_OPTIONS = {
   serviceNotification: { title: 'Alerts on', message: 'Watching your stops' },
   timeoutMinutes: 720,
 };
@@ -41,7 +44,7 @@ async function launchApp(
 
 async function startTracking(os: OperatingSystem) {
   const app = await launchApp(os);
-  await app.provider.startBackgroundTracking(OPTIONS);
+  await app.provider.startBackgroundTracking(BACKGROUND_OPTIONS);
   await flushPromises();
   return app;
 }
@@ -84,7 +87,7 @@ describe('fixes', () => {
 
   it('delivers a foreground fix once although two events carry it', async () => {
     const { provider, library, onFix } = await launchApp('ios');
-    await provider.startForegroundTracking();
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
     await library.recordLocation();
     expect(onFix).toHaveBeenCalledTimes(1);
   });
@@ -104,51 +107,62 @@ describe('fixes', () => {
 describe('tracking modes', () => {
   it('concurrent foreground starts create one watch', async () => {
     const { provider, library } = await launchApp('ios');
-    provider.startForegroundTracking();
-    await provider.startForegroundTracking();
+    provider.startForegroundTracking(FOREGROUND_OPTIONS);
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
     expect(library.watchCount).toBe(1);
   });
 
   it('a stop during a pending start leaves no watch', async () => {
     const { provider, library } = await launchApp('ios');
-    provider.startForegroundTracking();
+    provider.startForegroundTracking(FOREGROUND_OPTIONS);
     await provider.stopTracking();
     expect(library.watchCount).toBe(0);
   });
 
   it('background tracking removes the foreground watch', async () => {
     const { provider, library } = await launchApp('ios');
-    await provider.startForegroundTracking();
-    await provider.startBackgroundTracking(OPTIONS);
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
+    await provider.startBackgroundTracking(BACKGROUND_OPTIONS);
     expect(library.watchCount).toBe(0);
   });
 
   it('foreground tracking stops the background service', async () => {
     const { provider, library } = await startTracking('ios');
-    await provider.startForegroundTracking();
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
     expect(library.sdk.enabled).toBe(false);
   });
 
   it('foreground tracking cannot trigger the Always prompt', async () => {
     const { provider, library } = await startTracking('ios');
-    await provider.startForegroundTracking();
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
     expect(library.sdk.config.geolocation?.locationAuthorizationRequest).toBe(
       'WhenInUse',
     );
   });
 
+  it('foreground tracking replaces the service notification text', async () => {
+    const { provider, library } = await startTracking('android');
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
+    expect(library.sdk.config.app?.notification?.title).toBe('Using location');
+  });
+
   it('a failed start does not block the next mode', async () => {
     const { provider, library } = await launchApp('android');
     library.startError = new Error('Permission denied');
-    await expect(provider.startBackgroundTracking(OPTIONS)).rejects.toThrow();
-    await provider.startForegroundTracking();
+    await expect(
+      provider.startBackgroundTracking(BACKGROUND_OPTIONS),
+    ).rejects.toThrow();
+    await provider.startForegroundTracking(FOREGROUND_OPTIONS);
     expect(library.watchCount).toBe(1);
   });
 
   it('a repeated start updates the notification text', async () => {
     const { provider, library } = await startTracking('android');
     const serviceNotification = { title: 'Alertas', message: 'Activadas' };
-    await provider.startBackgroundTracking({ ...OPTIONS, serviceNotification });
+    await provider.startBackgroundTracking({
+      ...BACKGROUND_OPTIONS,
+      serviceNotification,
+    });
     expect(library.sdk.config.app?.notification?.text).toBe('Activadas');
   });
 });
@@ -171,7 +185,7 @@ describe('end of background tracking', () => {
   it('does not report a stop whose event follows the next start', async () => {
     const { provider, onEnd } = await startTracking('ios');
     await provider.stopTracking();
-    await provider.startBackgroundTracking(OPTIONS);
+    await provider.startBackgroundTracking(BACKGROUND_OPTIONS);
     await flushPromises();
     expect(onEnd).not.toHaveBeenCalled();
   });
@@ -196,7 +210,10 @@ describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
 
   it('keeps the original timeout when tracking is requested again', async () => {
     const { provider, library } = await relaunchInBackground(os);
-    await provider.startBackgroundTracking({ ...OPTIONS, timeoutMinutes: 30 });
+    await provider.startBackgroundTracking({
+      ...BACKGROUND_OPTIONS,
+      timeoutMinutes: 30,
+    });
     expect(library.sdk).toMatchObject({
       startCount: 1,
       config: { geolocation: { stopAfterElapsedMinutes: 720 } },
@@ -206,7 +223,7 @@ describe.each(['ios', 'android'] as const)('relaunch on %s', os => {
   it('turns GPS on again when the library is stationary', async () => {
     const { provider, library } = await relaunchInBackground(os);
     library.sdk.isMoving = false;
-    await provider.startBackgroundTracking(OPTIONS);
+    await provider.startBackgroundTracking(BACKGROUND_OPTIONS);
     expect(library.sdk.isMoving).toBe(true);
   });
 });
@@ -222,7 +239,7 @@ describe('Android without an activity', () => {
 
   it('an activity opened in a headless process receives fixes', async () => {
     const { provider, library, onFix } = await relaunchInBackground('android');
-    await provider.startBackgroundTracking(OPTIONS);
+    await provider.startBackgroundTracking(BACKGROUND_OPTIONS);
     library.createActivity();
     await flushPromises();
     await library.recordLocation();

@@ -8,6 +8,7 @@ import type {
   AppLifecycle,
   LocationFix,
   LocationProvider,
+  TrackingOptions,
   Unsubscribe,
 } from '../core/services';
 import { METERS_PER_FOOT } from '../shared/geo';
@@ -35,6 +36,13 @@ function convertToFix({ coords, age }: Location): LocationFix {
     // `age` is in seconds since version 5 of the library.
     ageMs: age * 1000,
   };
+}
+
+async function setServiceNotification({
+  serviceNotification,
+}: TrackingOptions): Promise<void> {
+  const notification = createNotificationConfig(serviceNotification);
+  await BackgroundGeolocation.setConfig({ app: { notification } });
 }
 
 function subscribe<Listener>(
@@ -147,10 +155,11 @@ export function createLocationProvider(
       return convertToFix(location);
     },
 
-    startForegroundTracking: () =>
+    startForegroundTracking: options =>
       enqueue(async () => {
         if (!foregroundWatch) {
           await stopBackgroundService();
+          await setServiceNotification(options);
           // The declared return type omits the promise.
           foregroundWatch = await BackgroundGeolocation.watchPosition(
             WATCH_REQUEST,
@@ -165,10 +174,7 @@ export function createLocationProvider(
         let state = await BackgroundGeolocation.getState();
         if (state.enabled) {
           // The timeout counts from `start`, so only the text can change.
-          const notification = createNotificationConfig(
-            options.serviceNotification,
-          );
-          await BackgroundGeolocation.setConfig({ app: { notification } });
+          await setServiceNotification(options);
         } else {
           await BackgroundGeolocation.setConfig(
             createBackgroundConfig(options),

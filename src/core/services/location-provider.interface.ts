@@ -29,9 +29,13 @@ export interface PermissionRationale extends SystemPromptText {
   cancelLabel: string;
 }
 
-export interface BackgroundTrackingOptions {
-  /** Android's foreground-service notification. */
+export interface TrackingOptions {
+  /** Android's foreground-service notification, which both modes display. */
   serviceNotification: SystemPromptText;
+}
+
+export interface BackgroundTrackingOptions extends TrackingOptions {
+  /** A positive integer. */
   timeoutMinutes: number;
 }
 
@@ -44,7 +48,7 @@ export interface LocationProvider {
 
   // The three tracking modes are exclusive, and each call is idempotent.
   /** The caller stops this mode when the app leaves the foreground. */
-  startForegroundTracking(): Promise<void>;
+  startForegroundTracking(options: TrackingOptions): Promise<void>;
   /** Continues in the background and after Android terminates the app. */
   startBackgroundTracking(options: BackgroundTrackingOptions): Promise<void>;
   stopTracking(): Promise<void>;

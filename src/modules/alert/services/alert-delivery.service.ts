@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import type { CoreServices } from '../../../core/services';
-import type { AppStore } from '../../../store';
+import type { AppStore } from '../../../store/store';
 import { selectSettings } from '../../settings/store/settings.selector';
 import {
   getAlertTitle,

@@ -1,5 +1,5 @@
 import { getDistanceFt } from '../../../shared/geo';
-import type { AppStore } from '../../../store';
+import type { AppStore } from '../../../store/store';
 import { selectAddresses } from '../../address/store/address.selector';
 import type { SavedAddress } from '../../address/store/address.types';
 import { selectLastFix } from '../../location/store/location.selector';

@@ -3,10 +3,11 @@ import type {
   BackgroundTrackingOptions,
   CoreServices,
   LocationFix,
+  TrackingOptions,
   Unsubscribe,
 } from '../../../core/services';
 import type { Coordinates } from '../../../shared/geo';
-import type { AppStore } from '../../../store';
+import type { AppStore } from '../../../store/store';
 import { observeStore } from '../../../store/observe-store';
 import { selectAddresses } from '../../address/store/address.selector';
 import type { SavedAddress } from '../../address/store/address.types';
@@ -64,6 +65,7 @@ export function createAlertMonitor({
   const tracker = createLocationTracker(
     store.dispatch,
     location,
+    getForegroundOptions,
     getBackgroundOptions,
   );
   let knownAddresses = selectAddresses(store.getState());
@@ -90,6 +92,15 @@ export function createAlertMonitor({
   function getRemainingMs(): number {
     const deadline = selectMonitoringDeadline(store.getState());
     return deadline === null ? Infinity : deadline - Date.now();
+  }
+
+  function getForegroundOptions(): TrackingOptions {
+    return {
+      serviceNotification: {
+        title: i18n.t('location.service.title'),
+        message: i18n.t('location.service.message'),
+      },
+    };
   }
 
   function getBackgroundOptions(): BackgroundTrackingOptions {

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from '../../../store';
+import type { RootState } from '../../../store/root-reducer';
 import { selectAddresses } from '../../address/store/address.selector';
 import type { SavedAddress } from '../../address/store/address.types';
 import { selectSessionStatus } from '../../auth/store/session.selector';

@@ -1,4 +1,4 @@
-import type { RootState } from '../../../store';
+import type { RootState } from '../../../store/root-reducer';
 import { selectAddresses } from '../../address/store/address.selector';
 import type { LocationIssue } from '../../location/utils/location.util';
 import {

@@ -3,6 +3,7 @@ import type {
   BackgroundTrackingOptions,
   LocationFix,
   LocationProvider,
+  TrackingOptions,
 } from '../../../core/services';
 import { isUsableFix } from '../utils/location.util';
 import {
@@ -30,6 +31,7 @@ export interface LocationTracker {
 export function createLocationTracker(
   dispatch: Dispatch,
   provider: LocationProvider,
+  getForegroundOptions: () => TrackingOptions,
   getBackgroundOptions: () => BackgroundTrackingOptions,
 ): LocationTracker {
   // Initially unknown, because background tracking outlives the process that started it.
@@ -45,7 +47,7 @@ export function createLocationTracker(
       }
       await (requestedMode === 'background'
         ? provider.startBackgroundTracking(getBackgroundOptions())
-        : provider.startForegroundTracking());
+        : provider.startForegroundTracking(getForegroundOptions()));
       dispatch(trackingStarted({ now: Date.now() }));
     } catch {
       dispatch(trackingFailed());
