@@ -1,118 +1,137 @@
-"""Scores the words that follow the street against a city, state and ZIP code."""
+"""Compares the words that follow a street name with the street's city, state and ZIP code."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from enum import Enum, auto
 from functools import lru_cache
+from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
-from gatecue.geocoding.normalizer import expand_word, normalize_street
+from gatecue.geocoding.differences import Difference, Differences
+from gatecue.geocoding.normalizer import Words, expand_word, normalize_street
 from gatecue.geocoding.records import Street
 from gatecue.geocoding.vocabulary import DIRECTIONALS, STATE_CODES_BY_NAME, STREET_TYPES
-
-INEXACT_CITY_COST = 3
-BARE_UNIT_COST = 1
-UNVERIFIED_ZIP_COST = 1
-# People often take the ZIP code of a neighbouring area, which shares its first three digits.
-NEIGHBOURING_ZIP_COST = 3
-WRONG_ZIP_COST = 10
-UNKNOWN_WORDS_COST = 13
 
 _COUNTRY_NAMES = ("united states of america", "united states", "usa", "us")
 _STREET_WORDS = STREET_TYPES | DIRECTIONALS
 _UNIT_WORDS = {"rear", "front", "basement", "bsmt", "upper", "lower", "apt", "unit", "suite"}
 
-Words = tuple[str, ...]
+
+class CityMatch(Enum):
+    EXACT = auto()
+    INEXACT = auto()
+    ABSENT = auto()
 
 
-@dataclass(frozen=True)
-class LocalityMatch:
-    cost: int
-    # The text names this city or ZIP code.
-    is_confirmed: bool
-    # The text has words or a ZIP code that may name another locality.
-    is_contradicted: bool
+class LocalityMatch(NamedTuple):
+    differences: Differences
+    has_same_city: bool
+    has_same_zip: bool
     unmatched_words: Words
+
+    @property
+    def is_confirmed(self) -> bool:
+        return self.has_same_city or self.has_same_zip
 
 
 def match_locality(street: Street, typed_words: Words) -> LocalityMatch:
     """Match `typed_words`, read from the end as "[unit] [city] [state] [ZIP code] [country]"."""
+    differences: list[Difference] = []
     words = _remove_ending(typed_words, _COUNTRY_NAMES)
+
     zip_code = None
-    if words and _is_zip_code(words[-1], street):
+    if words and _is_zip_code(words[-1], street.postcode):
         words, zip_code = words[:-1], words[-1].zfill(5)
-    words, city_cost = _remove_city_and_state(words, street.normalized_city, street.region)
+        if zip_code != street.postcode:
+            differences.append(_classify_other_zip(zip_code, street.postcode))
 
-    has_unknown_words = not all(_is_unit_word(word) for word in words)
-    cost = city_cost or 0
+    words, city_match = _remove_city_and_state(words, street.normalized_city, street.region)
+    if city_match is CityMatch.INEXACT:
+        differences.append(Difference.INEXACT_CITY)
     if words:
-        cost += UNKNOWN_WORDS_COST if has_unknown_words else BARE_UNIT_COST
-    if zip_code is not None:
-        cost += _get_zip_cost(zip_code, street.postcode)
+        differences.append(_classify_unmatched_words(words))
 
-    has_same_zip = zip_code == street.postcode
-    is_confirmed = has_same_zip or city_cost == 0
-    if zip_code is None or has_same_zip:
-        has_other_zip = False
-    else:
-        has_other_zip = street.postcode != "" or not is_confirmed
-    # A street type or directional that is left over belongs to the name of another street.
-    has_street_words = any(expand_word(word) in _STREET_WORDS for word in words)
-    is_contradicted = has_other_zip or has_street_words or (has_unknown_words and not has_same_zip)
-    return LocalityMatch(cost, is_confirmed, is_contradicted, words)
+    return LocalityMatch(
+        tuple(differences),
+        has_same_city=city_match is CityMatch.EXACT,
+        has_same_zip=zip_code == street.postcode,
+        unmatched_words=words,
+    )
 
 
-def _get_zip_cost(zip_code: str, postcode: str) -> int:
-    if zip_code == postcode:
-        return 0
-    if not postcode:
-        return UNVERIFIED_ZIP_COST
-    return NEIGHBOURING_ZIP_COST if zip_code[:3] == postcode[:3] else WRONG_ZIP_COST
-
-
-def _is_zip_code(word: str, street: Street) -> bool:
+def _is_zip_code(word: str, postcode: str) -> bool:
     # Spreadsheets drop the leading zeros of a ZIP code.
-    return word.isdigit() and (len(word) == 5 or word.zfill(5) == street.postcode)
+    return word.isdigit() and (len(word) == 5 or _is_same_zip_area(word.zfill(5), postcode))
+
+
+def _is_same_zip_area(zip_code: str, postcode: str) -> bool:
+    return len(zip_code) == len(postcode) and zip_code[:3] == postcode[:3]
+
+
+def _classify_other_zip(zip_code: str, postcode: str) -> Difference:
+    if not postcode:
+        return Difference.UNVERIFIED_ZIP
+    if _is_same_zip_area(zip_code, postcode):
+        return Difference.NEIGHBOURING_ZIP
+    return Difference.WRONG_ZIP
+
+
+def _classify_unmatched_words(words: Words) -> Difference:
+    if any(expand_word(word) in _STREET_WORDS for word in words):
+        return Difference.EXTRA_STREET_WORDS
+    if all(_is_unit_word(word) for word in words):
+        return Difference.BARE_UNIT
+    return Difference.UNKNOWN_WORDS
 
 
 def _is_unit_word(word: str) -> bool:
     is_identifier = len(word) == 1 or (len(word) <= 4 and not word.isalpha())
-    return word in _UNIT_WORDS or (is_identifier and expand_word(word) not in DIRECTIONALS)
+    return is_identifier or word in _UNIT_WORDS
 
 
 # A query's streets lie in few cities, so the same words are matched many times.
 @lru_cache(maxsize=1000)
-def _remove_city_and_state(words: Words, city: str, region: str) -> tuple[Words, int | None]:
-    # A city can share its state's name ("New York"), so the state is optional.
-    return min(
-        _remove_city(_remove_ending(words, _list_state_names(region)), city),
-        _remove_city(words, city),
-        key=lambda result: (len(result[0]), result[1] is None),
-    )
+def _remove_city_and_state(words: Words, city: str, region: str) -> tuple[Words, CityMatch]:
+    """Return the words before the city and state, either of which may be absent."""
+    words_before_state = _remove_ending(words, _list_state_names(region))
+    remaining_words, city_match = _remove_city(words_before_state, city)
+    # With no city before it, what looks like a state may be the city ("New York"). If the source
+    # has no state to compare with, it may also be a street type ("Ct").
+    if city_match is CityMatch.ABSENT and (not region or city in _list_state_names(region)):
+        return _remove_city(words, city)
+    return remaining_words, city_match
 
 
 @lru_cache(maxsize=100)
 def _list_state_names(region: str) -> tuple[str, ...]:
-    code = STATE_CODES_BY_NAME.get(region.lower(), region.lower())
-    return (*(name for name, other in STATE_CODES_BY_NAME.items() if other == code), code)
+    """Return the names and code of `region`, or those of every state if it is empty."""
+    if not region:
+        # Longest first, so that "west virginia" is not read as "virginia".
+        return (*sorted(STATE_CODES_BY_NAME, key=len, reverse=True), *STATE_CODES_BY_NAME.values())
+    region_code = STATE_CODES_BY_NAME.get(region.lower(), region.lower())
+    names = [name for name, code in STATE_CODES_BY_NAME.items() if code == region_code]
+    return (*names, region_code)
 
 
 def _remove_ending(words: Words, endings: Sequence[str]) -> Words:
+    """Return `words` without the first of `endings` that they end with."""
     for ending in endings:
         ending_words = tuple(ending.split())
-        if ending_words and words[-len(ending_words) :] == ending_words:
+        if words[-len(ending_words) :] == ending_words:
             return words[: -len(ending_words)]
     return words
 
 
-def _remove_city(words: Words, city: str) -> tuple[Words, int | None]:
-    """Return the words before the city and the city's cost, or (`words`, None) without a city."""
-    for word_count in range(min(len(words), city.count(" ") + 2), 0, -1):
+def _remove_city(words: Words, city: str) -> tuple[Words, CityMatch]:
+    # One word more than the city has allows for a stray space.
+    max_word_count = min(len(words), len(city.split()) + 1)
+    for word_count in range(max_word_count, 0, -1):
         typed_city = " ".join(words[-word_count:])
         if normalize_street(typed_city) == city:
-            return words[:-word_count], 0
-        if city.startswith(typed_city) or (
-            len(city) > 3 and OSA.distance(city, typed_city, score_cutoff=1) == 1
-        ):
-            return words[:-word_count], INEXACT_CITY_COST
-    return words, None
+            return words[:-word_count], CityMatch.EXACT
+        # A single letter is more likely a unit or a directional.
+        is_unfinished = len(typed_city) > 1 and city.startswith(typed_city)
+        has_typo = len(city) > 3 and OSA.distance(city, typed_city, score_cutoff=1) == 1
+        if is_unfinished or has_typo:
+            return words[:-word_count], CityMatch.INEXACT
+    return words, CityMatch.ABSENT

@@ -25,6 +25,8 @@ _INNER_SEPARATOR = re.compile(
 _COMPOUND_ORDINAL = re.compile(rf"\b({'|'.join(TENS)})[ -]([a-z]+)")
 _COMPOUND_DIRECTIONAL = re.compile(r"\b(north|south)[ -](east|west)\b")
 
+Words = tuple[str, ...]
+
 
 def fold_text(text: str) -> str:
     """Return `text` in lowercase ASCII, with "12½" as "12 1/2"."""

@@ -3,28 +3,29 @@
 from collections.abc import Iterable, Iterator, Mapping
 from typing import NamedTuple
 
+from gatecue.geocoding.differences import COSTS, MAX_COST, Difference, Differences, sum_costs
 from gatecue.geocoding.locality_matcher import LocalityMatch, match_locality
 from gatecue.geocoding.query_parser import AddressQuery
 from gatecue.geocoding.records import Point, Position, Street
-from gatecue.geocoding.street_matcher import match_street
+from gatecue.geocoding.street_matcher import match_name
 
-MAX_COST = 20
-ALTERNATIVE_READING_COST = 1
-# Below the cost of a typo: a street typed exactly outranks a similar one that has the number.
-OTHER_NUMBER_COST = 5
 SAME_BUILDING_DISTANCE_FT = 100
 
 
 class StreetMatch(NamedTuple):
     street: Street
-    # The house number under the reading of the query that produced this match.
+    # The house number in the interpretation of the query that produced this match.
     number_key: str | None
-    name_cost: int
+    name_differences: Differences
     locality: LocalityMatch
 
     @property
+    def differences(self) -> Differences:
+        return self.name_differences + self.locality.differences
+
+    @property
     def cost(self) -> int:
-        return self.name_cost + self.locality.cost
+        return sum_costs(self.differences)
 
 
 class PointMatch(NamedTuple):
@@ -37,14 +38,15 @@ class PointMatch(NamedTuple):
 
     @property
     def cost(self) -> int:
-        return self.street_match.cost + (0 if self.has_typed_number else OTHER_NUMBER_COST)
+        number_cost = 0 if self.has_typed_number else COSTS[Difference.OTHER_NUMBER]
+        return self.street_match.cost + number_cost
 
 
 def rank_streets(
     query: AddressQuery, streets: Iterable[Street], position: Position | None
 ) -> list[StreetMatch]:
     """Return the acceptable matches by cost, and by distance from `position` among equals."""
-    matches = [match for street in streets for match in _match_readings(query, street)]
+    matches = [match for street in streets for match in _match_street(query, street)]
     return sorted(
         matches, key=lambda match: (match.cost, get_distance_ft(position, match.street.position))
     )
@@ -56,7 +58,7 @@ def rank_points(
     points_by_street: Mapping[Street, list[Point]],
     position: Position | None,
 ) -> list[PointMatch]:
-    """Return the points of `street_matches` in the same kind of order as `rank_streets`."""
+    """Return the points by cost. Among equals, the typed number is first, then the nearest."""
     matches = [
         PointMatch(point, street_match)
         for street_match in street_matches
@@ -96,18 +98,17 @@ def get_distance_ft(position: Position | None, target: Position) -> float:
     return position.get_distance_ft(target) if position else 0
 
 
-def _match_readings(query: AddressQuery, street: Street) -> Iterator[StreetMatch]:
-    """Yield the best acceptable match of `street` under each reading of `query`."""
-    for reading_index, reading in enumerate(query.readings):
+def _match_street(query: AddressQuery, street: Street) -> Iterator[StreetMatch]:
+    """Yield the best match of `street` for each interpretation of `query`, within MAX_COST."""
+    for interpretation in query.interpretations:
         matches = [
             StreetMatch(
                 street,
-                reading.number_key,
-                name_cost + reading_index * ALTERNATIVE_READING_COST,
-                match_locality(street, reading.words[word_count:]),
+                interpretation.number_key,
+                interpretation.differences + name_match.differences,
+                match_locality(street, name_match.remaining_words),
             )
-            for word_count, name_cost in match_street(street.normalized_name, reading.words)
-            if name_cost <= MAX_COST
+            for name_match in match_name(street.normalized_name, interpretation.words)
         ]
         best_match = min(matches, key=lambda match: match.cost, default=None)
         if best_match and best_match.cost <= MAX_COST:

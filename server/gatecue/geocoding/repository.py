@@ -21,7 +21,7 @@ _COLUMNS = """
     number, number_key, units, points.lat, points.lng
 """
 
-# The order only decides which streets survive the limit; the service ranks them.
+# The order only decides which streets are within the limit; `ranking` gives the final order.
 # The subquery hides the keys from the planner, which underestimates the cost of `&&` and would
 # scan the whole table for a common word.
 _SELECT_STREETS = text(f"""
@@ -30,9 +30,12 @@ _SELECT_STREETS = text(f"""
         SELECT * FROM geocoder_streets
         WHERE search_keys && (SELECT CAST(:search_keys AS text[]))
         ORDER BY
+            -- The text names the street's ZIP code or city.
             (postcode = ANY(:words) OR split_part(normalized_city, ' ', -1) = ANY(:later_words))
                 DESC,
+            -- The text has every word of the name.
             string_to_array(normalized_name, ' ') <@ CAST(:words AS text[]) DESC,
+            -- The street has the number. No row gives NULL, which sorts last.
             (
                 SELECT true FROM geocoder_points
                 WHERE street_id = geocoder_streets.id AND base_number = :base_number LIMIT 1
@@ -68,18 +71,25 @@ def find_streets(
     session: Session, query: AddressQuery, position: Position | None
 ) -> dict[Street, list[Point]]:
     """Return the streets that `query` may name, each with its points at the typed base number."""
-    typed_words = query.readings[0].words
+    typed_words = query.interpretations[0].words
     words = [expand_word(word) for word in typed_words]
     titles = [
         TITLES_BY_ABBREVIATION[word] for word in typed_words if word in TITLES_BY_ABBREVIATION
     ]
+    search_keys = [
+        key
+        for interpretation in query.interpretations
+        for key in build_query_keys(interpretation.words)
+    ]
     rows = session.execute(
         _SELECT_STREETS,
         {
-            "search_keys": [key for item in query.readings for key in build_query_keys(item.words)],
+            "search_keys": search_keys,
             "words": words + titles,
+            # The first word is the street's, even if a city has the same name.
             "later_words": words[1:],
             "base_number": query.base_number,
+            # Without a position, any fixed one gives a stable order.
             **(position or Position(0, 0))._asdict(),
         },
     )

@@ -4,6 +4,7 @@ import csv
 import gzip
 import io
 import json
+import re
 import string
 import zlib
 from collections.abc import Iterable, Iterator, Mapping
@@ -39,6 +40,8 @@ class SkippedRow(NamedTuple):
 
 
 class SourceRow(NamedTuple):
+    """The fields are in the order of the importer's `staged_rows` columns."""
+
     name: str
     normalized_name: str
     city: str
@@ -71,7 +74,9 @@ def _read_csv(lines: Iterable[str]) -> Iterator[SourceRow | SkippedRow]:
     columns = [column.strip().lower() for column in next(reader, [])]
     missing_columns = [column.upper() for column in _REQUIRED_COLUMNS if column not in columns]
     if missing_columns:
-        raise SourceFileError(f"the CSV header has no column {', '.join(missing_columns)}")
+        raise SourceFileError(
+            f"the comma-separated header on line 1 has no column {', '.join(missing_columns)}"
+        )
     for cells in reader:
         if len(cells) == len(columns):
             fields = dict(zip(columns, cells, strict=True))
@@ -117,13 +122,19 @@ def _parse_row(
         normalized_name,
         *_prepare_name(city),
         region.upper(),
-        postcode.split("-")[0],
+        _shorten_zip_code(postcode),
         number,
         normalize_house_number(number),
         base_number,
-        normalize_unit(unit) if unit else "",
+        normalize_unit(unit),
         *coordinates,
     )
+
+
+def _shorten_zip_code(postcode: str) -> str:
+    """Return the first five digits of "01001-1234", "010011234" or "01001.0"."""
+    match = re.match(r"\d{5}", postcode)
+    return match[0] if match else postcode
 
 
 def _parse_coordinates(lat_text: str, lng_text: str) -> tuple[float, float] | None:

@@ -1,68 +1,36 @@
-"""Scores typed words against a street name. A cost of 0 is an exact match."""
+"""Aligns a street name with the start of the typed words, and lists how they differ."""
 
-from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from enum import IntEnum
 from functools import lru_cache
+from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
-from gatecue.geocoding.normalizer import expand_word
-from gatecue.geocoding.vocabulary import (
-    DIRECTIONALS,
-    DIRECTIONALS_BY_ABBREVIATION,
-    ORDINALS_BY_WORD,
-    STATE_CODES_BY_NAME,
-    STREET_TYPES,
-    STREET_TYPES_BY_ABBREVIATION,
-    TITLES_BY_ABBREVIATION,
-)
+from gatecue.geocoding.differences import MAX_COST, Difference, Differences, sum_costs
+from gatecue.geocoding.normalizer import Words, expand_word
+from gatecue.geocoding.vocabulary import DIRECTIONALS, STREET_TYPES, get_spellings
+
+# A shorter word without its last letter is just unfinished.
+MIN_LENGTH_WITHOUT_LAST_LETTER = 4
 
 
-class Cost(IntEnum):
-    """What each difference between the typed text and an address adds to a match's cost."""
-
-    UNTYPED_ENDING = 1
-    MISPLACED_SPACE = 2
-    OMITTED_STREET_TYPE = 4
-    MISSING_LAST_LETTER = 5
-    TYPO = 6
-    UNFINISHED_WORD = 7
-    OMITTED_DIRECTIONAL = 7
-    OMITTED_WORD = 9
-    WRONG_STREET_TYPE = 12
-    EXTRA_DIRECTIONAL = 12
+class NameMatch(NamedTuple):
+    differences: Differences
+    # The typed words after the name, which may be a unit, city, state or ZIP code.
+    remaining_words: Words
 
 
-def _build_spellings() -> dict[str, tuple[str, ...]]:
-    spellings: defaultdict[str, list[str]] = defaultdict(list, center=["centre"])
-    for table in (
-        STREET_TYPES_BY_ABBREVIATION,
-        DIRECTIONALS_BY_ABBREVIATION,
-        TITLES_BY_ABBREVIATION,
-        ORDINALS_BY_WORD,
-    ):
-        for spelling, word in table.items():
-            spellings[word].append(spelling)
-    # Streets named after a state take its traditional abbreviation: "Mass Ave", "Penn Ave".
-    for name, code in STATE_CODES_BY_NAME.items():
-        spellings[name].extend(
-            other_name
-            for other_name, other_code in STATE_CODES_BY_NAME.items()
-            if other_code == code and len(other_name) == 4 and name.startswith(other_name)
-        )
-    return {word: tuple(word_spellings) for word, word_spellings in spellings.items()}
+class NameWord(NamedTuple):
+    text: str
+    is_core: bool
 
 
-_SPELLINGS_BY_WORD = _build_spellings()
+class AlignmentStep(NamedTuple):
+    """Consumes words from the start of the name and of the typed text."""
 
-
-def get_spellings(word: str) -> set[str]:
-    """Return the correct ways to type the canonical `word`: "5th", "fifth" or "5"."""
-    spellings = {word, *_SPELLINGS_BY_WORD.get(word, ())}
-    if word[:-2].isdigit() and word.endswith(("st", "nd", "rd", "th")):
-        spellings.add(word[:-2])
-    return spellings
+    name_word_count: int
+    typed_word_count: int
+    differences: Differences
 
 
 def get_core_range(name_words: Sequence[str]) -> range:
@@ -79,94 +47,108 @@ def get_core_range(name_words: Sequence[str]) -> range:
 
 # Many of a query's streets share a name and differ only in their city.
 @lru_cache(maxsize=1000)
-def match_street(normalized_name: str, typed_words: tuple[str, ...]) -> tuple[tuple[int, int], ...]:
-    """Align `normalized_name` with the start of `typed_words`.
+def match_name(normalized_name: str, typed_words: Words) -> tuple[NameMatch, ...]:
+    """Return the cheapest match for each position in `typed_words` at which the name can end."""
+    words = normalized_name.split()
+    core_range = get_core_range(words)
+    name = [NameWord(word, index in core_range) for index, word in enumerate(words)]
 
-    Returns (word count, lowest cost) for each number of typed words that the name can account
-    for. An alignment counts only if it matches at least one core word of the name.
-    """
-    name_words = normalized_name.split()
-    core_range = get_core_range(name_words)
-    # costs[name_index] maps (typed_index, has_core_match) to the lowest cost of reaching it.
-    costs: list[dict[tuple[int, bool], int]] = [{} for _ in range(len(name_words) + 1)]
-    costs[0][0, False] = 0
+    matches = list(_align_words(name, typed_words, ()))
     if len(typed_words) > 1 and expand_word(typed_words[0]) in DIRECTIONALS:
-        costs[0][1, False] = Cost.EXTRA_DIRECTIONAL
+        matches += _align_words(name, typed_words[1:], (Difference.EXTRA_DIRECTIONAL,))
+    if reordered_name := _move_directional(name):
+        matches += _align_words(reordered_name, typed_words, (Difference.MISPLACED_DIRECTIONAL,))
 
-    for name_index in range(len(name_words)):
-        is_core = name_index in core_range
-        for (typed_index, has_core_match), cost in costs[name_index].items():
-            steps = _list_steps(name_words[name_index:], typed_words[typed_index:], is_core)
-            for name_count, typed_count, step_cost in steps:
-                state = (typed_index + typed_count, has_core_match or (is_core and typed_count > 0))
-                next_costs = costs[name_index + name_count]
-                next_costs[state] = min(cost + step_cost, next_costs.get(state, cost + step_cost))
-
-    return tuple(
-        (typed_count, cost)
-        for (typed_count, has_core_match), cost in costs[-1].items()
-        if has_core_match
-    )
+    cheapest_matches: dict[Words, NameMatch] = {}
+    for match in sorted(matches, key=lambda match: sum_costs(match.differences)):
+        cheapest_matches.setdefault(match.remaining_words, match)
+    return tuple(cheapest_matches.values())
 
 
-def _list_steps(
-    name_words: Sequence[str], typed_words: Sequence[str], is_core: bool
-) -> Iterator[tuple[int, int, int]]:
-    """Yield (name word count, typed word count, cost) for each way to consume `name_words[0]`."""
-    name_word = name_words[0]
-    if is_core:
-        yield 1, 0, Cost.OMITTED_WORD if typed_words else Cost.UNTYPED_ENDING
-    elif name_word in DIRECTIONALS:
-        yield 1, 0, Cost.OMITTED_DIRECTIONAL
-    else:
-        yield 1, 0, Cost.OMITTED_STREET_TYPE
+def _move_directional(name: list[NameWord]) -> list[NameWord] | None:
+    """Return `name` with its directional at the other end, or None if it has no directional."""
+    first_word, last_word = name[0], name[-1]
+    if not first_word.is_core:
+        return [*name[1:], first_word]
+    if not last_word.is_core and last_word.text in DIRECTIONALS:
+        return [last_word, *name[:-1]]
+    return None
+
+
+def _align_words(
+    name: list[NameWord], typed_words: Words, differences: Differences, has_core_match: bool = False
+) -> Iterator[NameMatch]:
+    """Yield each way to consume all of `name` that matches a core word and is within MAX_COST."""
+    if sum_costs(differences) > MAX_COST:
+        return
+    if not name:
+        if has_core_match:
+            yield NameMatch(differences, typed_words)
+        return
+    for step in _list_steps(name, typed_words):
+        yield from _align_words(
+            name[step.name_word_count :],
+            typed_words[step.typed_word_count :],
+            differences + step.differences,
+            has_core_match or (name[0].is_core and step.typed_word_count > 0),
+        )
+
+
+def _list_steps(name: list[NameWord], typed_words: Words) -> Iterator[AlignmentStep]:
+    """Yield each way to consume `name[0]`: omitted, typed, split in two, or joined to the next."""
+    name_word = name[0]
+    yield AlignmentStep(1, 0, (_classify_omission(name_word, is_end_of_text=not typed_words),))
     if not typed_words:
         return
 
-    typed_word = typed_words[0]
-    word_cost = compare_words(name_word, typed_word)
-    if word_cost is not None:
-        yield 1, 1, word_cost
-    elif not is_core and name_word in STREET_TYPES and expand_word(typed_word) in STREET_TYPES:
-        yield 1, 1, Cost.WRONG_STREET_TYPE
+    differences = _compare_words(name_word, typed_words[0])
+    if differences is not None:
+        yield AlignmentStep(1, 1, differences)
+    if len(typed_words) > 1 and typed_words[0] + typed_words[1] == name_word.text:
+        yield AlignmentStep(1, 2, (Difference.MISPLACED_SPACE,))
+    if len(name) > 1 and _is_concatenation(typed_words[0], name_word.text, name[1].text):
+        yield AlignmentStep(2, 1, (Difference.MISPLACED_SPACE,))
 
-    if len(typed_words) > 1 and typed_word + typed_words[1] == name_word:
-        yield 1, 2, Cost.MISPLACED_SPACE
-    if len(name_words) > 1 and _is_concatenation(typed_word, name_word, name_words[1]):
-        yield 2, 1, Cost.MISPLACED_SPACE
+
+def _classify_omission(name_word: NameWord, *, is_end_of_text: bool) -> Difference:
+    if name_word.is_core:
+        return Difference.UNTYPED_LAST_WORD if is_end_of_text else Difference.OMITTED_WORD
+    if name_word.text in DIRECTIONALS:
+        return Difference.OMITTED_DIRECTIONAL
+    return Difference.OMITTED_STREET_TYPE
 
 
 @lru_cache(maxsize=50_000)
-def compare_words(name_word: str, typed_word: str) -> int | None:
-    """Return the cost of reading `typed_word` as the canonical `name_word`, or None."""
-    spellings = get_spellings(name_word)
-    if typed_word in spellings or expand_word(typed_word) == name_word:
-        return 0
+def _compare_words(name_word: NameWord, typed_word: str) -> Differences | None:
+    """Return how `typed_word` differs from `name_word`, or None if it is an unrelated word."""
+    word, expanded_word = name_word.text, expand_word(typed_word)
+    spellings = get_spellings(word)
+    if typed_word in spellings or expanded_word == word:
+        return ()
     # "4th" is another street than "5th" or "40th", not a misspelling of one.
     if typed_word[0].isdigit():
-        is_unfinished_ordinal = name_word[:-1] == typed_word and not typed_word.isdigit()
-        return Cost.UNFINISHED_WORD if is_unfinished_ordinal else None
-    if len(typed_word) >= 4 and typed_word == name_word[:-1]:
-        return Cost.MISSING_LAST_LETTER
+        is_unfinished_ordinal = typed_word == word[:-1] and not typed_word.isdigit()
+        return (Difference.UNFINISHED_WORD,) if is_unfinished_ordinal else None
+    if typed_word == word[:-1] and len(typed_word) >= MIN_LENGTH_WITHOUT_LAST_LETTER:
+        return (Difference.MISSING_LAST_LETTER,)
     if any(spelling.startswith(typed_word) for spelling in spellings):
-        return Cost.UNFINISHED_WORD
-    # Likewise "rd" is not a misspelled "dr", nor "west" a misspelled "east".
-    if _is_same_category(name_word, expand_word(typed_word)):
+        return (Difference.UNFINISHED_WORD,)
+    # Likewise "rd" is not a misspelled "dr", nor "ne" a misspelled "nw".
+    if word in STREET_TYPES and expanded_word in STREET_TYPES:
+        return None if name_word.is_core else (Difference.WRONG_STREET_TYPE,)
+    if word in DIRECTIONALS and expanded_word in DIRECTIONALS:
         return None
-    has_typo = any(
-        len(spelling) > 1
-        and len(typed_word) > 1
+    has_typo = any(_is_typo(typed_word, spelling) for spelling in spellings)
+    return (Difference.TYPO,) if has_typo else None
+
+
+def _is_typo(typed_word: str, spelling: str) -> bool:
+    """Return whether one letter was inserted, deleted, replaced or transposed."""
+    return (
+        len(typed_word) > 1
+        and len(spelling) > 1
         and spelling.isalpha()
         and OSA.distance(spelling, typed_word, score_cutoff=1) == 1
-        for spelling in spellings
-    )
-    return Cost.TYPO if has_typo else None
-
-
-def _is_same_category(first_word: str, second_word: str) -> bool:
-    return any(
-        first_word in category and second_word in category
-        for category in (STREET_TYPES, DIRECTIONALS)
     )
 
 

@@ -1,5 +1,7 @@
 """Lowercase word tables for US addresses, built on USPS Publication 28 as scourgify ships it."""
 
+from collections import defaultdict
+
 from scourgify import address_constants as usps
 
 # USPS lists these as street type variants, but in a street name they are words of their own.
@@ -64,3 +66,31 @@ def _build_ordinals() -> dict[str, str]:
 
 # Compound ordinals are keyed without a separator: "twentyfirst" maps to "21st".
 ORDINALS_BY_WORD = _build_ordinals()
+
+
+def _build_spellings() -> dict[str, set[str]]:
+    spellings: defaultdict[str, set[str]] = defaultdict(set, center={"centre"})
+    for table in (
+        STREET_TYPES_BY_ABBREVIATION,
+        DIRECTIONALS_BY_ABBREVIATION,
+        TITLES_BY_ABBREVIATION,
+        ORDINALS_BY_WORD,
+    ):
+        for spelling, word in table.items():
+            spellings[word].add(spelling)
+    # Streets named after a state take its four-letter abbreviation: "Mass Ave", "Penn Ave".
+    for name, code in STATE_CODES_BY_NAME.items():
+        if STATE_CODES_BY_NAME.get(name[:4]) == code:
+            spellings[name].add(name[:4])
+    return dict(spellings)
+
+
+_SPELLINGS_BY_WORD = _build_spellings()
+
+
+def get_spellings(word: str) -> set[str]:
+    """Return the correct ways to type the canonical `word`: "5th", "fifth" or "5"."""
+    spellings = {word, *_SPELLINGS_BY_WORD.get(word, ())}
+    if word[:-2].isdigit() and word.endswith(("st", "nd", "rd", "th")):
+        spellings.add(word[:-2])
+    return spellings

@@ -74,7 +74,8 @@ def _build_keys(address: AddressFields | ImportRow, matched_street: str) -> set[
 
 
 def _normalize_street_line(text: str) -> str:
-    readings = parse_query(text).readings
-    if not readings:
+    interpretations = parse_query(text).interpretations
+    if not interpretations:
         return text
-    return f"{readings[0].number_key or ''} {normalize_street(' '.join(readings[0].words))}"
+    number_key, words = interpretations[0].number_key, interpretations[0].words
+    return f"{number_key or ''} {normalize_street(' '.join(words))}"

@@ -6,8 +6,8 @@ from dataclasses import replace
 from sqlalchemy.orm import Session
 
 from gatecue.addresses.schemas import AddressFields
+from gatecue.geocoding.certain_match import find_certain_match
 from gatecue.geocoding.query_parser import normalize_unit, parse_query
-from gatecue.geocoding.service import find_certain_match
 from gatecue.imports.duplicates import DuplicateIndex
 from gatecue.imports.row_parser import parse_row
 from gatecue.imports.schemas import ImportRow

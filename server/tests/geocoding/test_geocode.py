@@ -38,7 +38,6 @@ def test_candidate_has_label_street_and_position(geocode):
         pytest.param("120 EXAMPLE STREET", "120 Example St", id="full street type"),
         pytest.param("45 w. sample ave.", "45 West Sample Avenue", id="abbreviations"),
         pytest.param("45 east sample avenue", "45 E Sample Ave", id="full directional"),
-        pytest.param("45 sample ave w", "45 West Sample Avenue", id="directional last"),
         pytest.param("7 saint odile road", "7 St Odile Rd", id="saint"),
         pytest.param("7 st. odile", "7 St Odile Rd", id="st as saint"),
         pytest.param("9 5th st", "9 Fifth St", id="ordinal in digits"),
@@ -74,6 +73,16 @@ def test_ranks_the_intended_address_first(geocode, text, expected_street):
 
 
 @pytest.mark.parametrize(
+    ("text", "expected_street"),
+    [("45 sample ave w", "45 West Sample Avenue"), ("3 n fig ln", "3 Fig Ln N")],
+)
+def test_directional_at_the_other_end_outranks_position(session, geocode, text, expected_street):
+    load_town(session, [("3", "Fig Ln N", "", 20_000, *EXAMPLETON)])
+
+    assert geocode(text, feet_north=3500)[0]["street"] == expected_street
+
+
+@pytest.mark.parametrize(
     "locality",
     [
         ", Sampleville, NH 03001-1234, USA",
@@ -89,6 +98,13 @@ def test_typed_locality_outranks_position(geocode, locality):
     assert "Sampleville" in geocode(f"10 twin st{locality}", feet_north=0)[0]["label"]
 
 
+def test_typed_city_outranks_position_when_the_source_has_no_state(session, geocode):
+    rows = [("8", "Yew Ln", "", 0, "Ashby", "", ""), ("8", "Yew Ln", "", 9000, "Burgh", "", "")]
+    load_town(session, rows)
+
+    assert geocode("8 yew ln, burgh, ma", feet_north=0)[0]["label"] == "8 Yew Ln, Burgh"
+
+
 @pytest.mark.parametrize(
     ("feet_north", "expected_city"), [(0, "Exampleton"), (SAMPLEVILLE_FT, "Sampleville")]
 )
@@ -100,7 +116,7 @@ def test_position_breaks_ties(geocode, feet_north, expected_city):
     ("text", "feet_north"),
     [("1 main st", 7_000_000), ("1 main st town70", 0), ("1 main st 20070", 0), ("71 main st", 0)],
 )
-def test_finds_one_of_more_namesakes_than_are_scored(session, geocode, text, feet_north):
+def test_finds_a_street_whose_name_exceeds_the_street_limit(session, geocode, text, feet_north):
     rows = [
         (number, "Main St", "", index * 100_000, f"Town{index}", "MA", f"200{index:02}")
         for index in range(MAX_STREET_COUNT + 20)

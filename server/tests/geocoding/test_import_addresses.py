@@ -22,7 +22,7 @@ def build_feature(coordinates=(-71.0, 42.0), **changes):
         "unit": None,
         "city": "EXAMPLETON",
         "region": "ma",
-        "postcode": "01001-1234",
+        "postcode": "01001",
     }
     geometry = {"type": "Point", "coordinates": coordinates} if coordinates else None
     feature = {"type": "Feature", "properties": properties | changes, "geometry": geometry}
@@ -61,6 +61,13 @@ def count_points(session):
 )
 def test_reads_each_format(session, import_file, filename, content):
     import_file(filename, content)
+
+    assert search_labels(session, "3 fig ln") == ["3 Fig Ln, Exampleton, MA 01001"]
+
+
+@pytest.mark.parametrize("postcode", ["01001-1234", "010011234", "01001.0"])
+def test_keeps_five_digits_of_a_zip_code(session, import_file, postcode):
+    import_file("town.geojson", build_feature(postcode=postcode))
 
     assert search_labels(session, "3 fig ln") == ["3 Fig Ln, Exampleton, MA 01001"]
 
