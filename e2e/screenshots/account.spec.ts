@@ -2,7 +2,7 @@ import { createAddress } from '../../dev/demo/demo-api';
 import { DEMO_PASSWORD } from '../../dev/demo/drivers';
 import { getSignInDeepLink } from '../../dev/preview/mail';
 import { LONG_STOP, stallRequests, test } from '../support/capture';
-import { createEmail } from '../support/fixtures';
+import { createEmail, expect } from '../support/fixtures';
 import { fetchAddresses, waitForMailText } from '../support/queries';
 
 test('sign-in', async ({ openPhone, capture, t }) => {
@@ -208,8 +208,6 @@ test('a sign-out that loses data', async ({
   t,
 }) => {
   const phone = await openPhone(driver);
-  await stallRequests(phone, /api\/addresses\//);
-  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
   await phone.pressButton(t('common.settings'));
   await phone.pressButton(t('settings.data.import'));
   await phone.pickFile(
@@ -217,6 +215,7 @@ test('a sign-out that loses data', async ({
     'codes.csv',
     'Name,Address\nCedar Place,400 Cedar Street\nOld Mill,behind the old mill',
   );
+  await stallRequests(phone, /api\/addresses\//);
   await phone.pressButton(t('importExport.preview.addAddresses', { count: 1 }));
   await phone.getText(t('importExport.drafts.title', { count: 1 })).waitFor();
   await phone.pressButton(t('common.back'));
@@ -232,7 +231,7 @@ test('a slow upload', async ({ driver, openPhone, capture, t }) => {
   await phone.getRow('Maple Court').waitFor();
   await phone.updateDevice({ isOnline: false });
   await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
-  await phone.getText(t('address.editor.saved')).waitFor({ state: 'hidden' });
+  await expect(phone.getText(t('address.editor.saved'))).not.toBeInViewport();
   await stallRequests(phone, /api\/addresses\//);
   await phone.updateDevice({ isOnline: true });
   await capture(
@@ -256,21 +255,26 @@ test('full storage', async ({ driver, openPhone, capture, t }) => {
   );
 });
 
-test('six sync conflicts', async ({ driver, openPhone, capture, t }) => {
-  const addresses = await fetchAddresses(driver);
+test('several sync conflicts', async ({ driver, openPhone, capture, t }) => {
   const phone = await openPhone(driver);
   await phone.getRow('Maple Court').waitFor();
   await phone.updateDevice({ isOnline: false });
-  for (const address of addresses) {
-    await phone.editAddress(address.label, t('common.gateCode'), '1');
+  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
+  await phone.getRow('Juniper Flats').click();
+  await phone.pressButton(t('address.detail.edit'));
+  await phone.pressButton(t('address.editor.delete'));
+  await phone.pressSheetButton(t('address.editor.confirmDelete'));
+  await phone.getText(t('sync.banner.pending', { count: 2 })).waitFor();
+  for (const address of await fetchAddresses(driver)) {
+    const updatedAt = new Date().toISOString();
     await driver.client.put(`/addresses/${address.id}`, {
       ...address,
-      updatedAt: new Date(Date.now() + 5000).toISOString(),
+      updatedAt,
     });
   }
   await phone.updateDevice({ isOnline: true });
   await capture(
     'sync-conflicts',
-    phone.getText(t('sync.conflict.more', { count: 1 })),
+    phone.getText(t('sync.conflict.deleteLostToEdit')),
   );
 });

@@ -12,6 +12,7 @@ import { fillField, pressButton, renderApp } from '../../../test/render-app';
 import { createTestRuntime } from '../../../test/test-runtime';
 import { addAddresses } from '../address/store/address.thunk';
 import { selectConflicts } from './store/sync.selector';
+import { conflictsDetected } from './store/sync.slice';
 
 it('shows an offline edit as pending, and as synced after reconnecting', async () => {
   const phone = await createTestRuntime();
@@ -173,6 +174,19 @@ describe('conflict sheet', () => {
     expect(
       await screen.findByText('Your edit was replaced by a newer one.'),
     ).toBeOnTheScreen();
+  });
+
+  it('names every address that lost a change', async () => {
+    const phone = await createTestRuntime();
+    const conflicts = Array.from({ length: 8 }, (_, index) => ({
+      label: `Stop ${index}`,
+      kind: 'editLostToDelete' as const,
+    }));
+    phone.store.dispatch(conflictsDetected(conflicts));
+
+    await renderApp(phone);
+
+    expect(await screen.findAllByText(/^Stop \d$/)).toHaveLength(8);
   });
 
   it('clears a conflict once it is acknowledged', async () => {

@@ -30,7 +30,12 @@ export function ProfileCard({ user, onPress }: ProfileCardProps): ReactNode {
         <Avatar name={user.displayName} size={52} />
         <View style={styles.texts}>
           <AppText variant="rowTitle">{user.displayName}</AppText>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </AppText>
         </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
   ListGroup,
   RowLayout,
@@ -11,14 +10,11 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectConflicts } from '../store/sync.selector';
 import { conflictsAcknowledged } from '../store/sync.slice';
 
-const MAX_LISTED_COUNT = 5;
-
 /** A sheet and not a toast, because a driver who misses it would trust a code that was replaced. */
 export function SyncConflictNotifier(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const conflicts = useAppSelector(selectConflicts);
-  const unlistedCount = conflicts.length - MAX_LISTED_COUNT;
 
   function acknowledgeConflicts(): void {
     dispatch(conflictsAcknowledged());
@@ -34,7 +30,7 @@ export function SyncConflictNotifier(): ReactNode {
       onClose={acknowledgeConflicts}
     >
       <ListGroup>
-        {conflicts.slice(0, MAX_LISTED_COUNT).map(({ label, kind }, index) => (
+        {conflicts.map(({ label, kind }, index) => (
           <RowLayout
             key={index}
             label={label}
@@ -42,11 +38,6 @@ export function SyncConflictNotifier(): ReactNode {
           />
         ))}
       </ListGroup>
-      {unlistedCount > 0 && (
-        <AppText variant="secondary" color="textMuted">
-          {t('sync.conflict.more', { count: unlistedCount })}
-        </AppText>
-      )}
       <Button label={t('sync.conflict.close')} onPress={acknowledgeConflicts} />
     </Sheet>
   );
