@@ -45,7 +45,7 @@ async function setServiceNotification({
   await BackgroundGeolocation.setConfig({ app: { notification } });
 }
 
-function subscribe<Listener>(
+function addListener<Listener>(
   listeners: Set<Listener>,
   listener: Listener,
 ): Unsubscribe {
@@ -64,7 +64,9 @@ export function createLocationProvider(
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** A change of mode takes several library calls, which must not interleave. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
     const result = lastOperation.then(operation);
     lastOperation = Promise.allSettled([result]);
     return result;
@@ -73,7 +75,7 @@ export function createLocationProvider(
   function initializeLibrary(): void {
     // `reset: false` keeps the settings of tracking that is in progress, and
     // makes the library ignore every call but the first for each activity.
-    enqueue(() =>
+    enqueueOperation(() =>
       BackgroundGeolocation.ready({ ...FOREGROUND_CONFIG, reset: false }),
     );
   }
@@ -106,7 +108,7 @@ export function createLocationProvider(
 
   async function handleEnabledChange(): Promise<void> {
     // The event of a requested stop can arrive after the next start.
-    const hasEnded = await enqueue(async () => {
+    const hasEnded = await enqueueOperation(async () => {
       const { enabled } = await BackgroundGeolocation.getState();
       return !enabled && !didRequestStop;
     });
@@ -156,7 +158,7 @@ export function createLocationProvider(
     },
 
     startForegroundTracking: options =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         if (!foregroundWatch) {
           await stopBackgroundService();
           await setServiceNotification(options);
@@ -169,7 +171,7 @@ export function createLocationProvider(
       }),
 
     startBackgroundTracking: options =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         stopForegroundWatch();
         let state = await BackgroundGeolocation.getState();
         if (state.enabled) {
@@ -189,14 +191,14 @@ export function createLocationProvider(
       }),
 
     stopTracking: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         stopForegroundWatch();
         await stopBackgroundService();
       }),
 
-    onFix: listener => subscribe(fixListeners, listener),
-    onBackgroundTrackingEnd: listener => subscribe(endListeners, listener),
-    onStatusChange: listener => subscribe(statusListeners, listener),
+    onFix: listener => addListener(fixListeners, listener),
+    onBackgroundTrackingEnd: listener => addListener(endListeners, listener),
+    onStatusChange: listener => addListener(statusListeners, listener),
 
     async handleHeadlessEvent({ name, params }) {
       if (name === 'location') {

@@ -21,7 +21,6 @@ async function startSpeaking(os: OperatingSystem) {
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
   it('speaks in the given language and ducks other audio', async () => {

@@ -7,6 +7,9 @@ import {
   getOffsetPosition,
 } from '../../../test/driving';
 import { FEET_PER_MILE, getDistanceFt } from '../../shared/geo';
+import { selectAlertStates } from './store/alert.selector';
+import { createMonitoredSet } from './utils/monitored-set.util';
+import { createStopIndex } from './utils/stop-index.util';
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 
@@ -38,6 +41,27 @@ it('monitors only the nearest 100 stops', async () => {
   expect(getNotificationTitles(app)).toEqual(
     stops.slice(0, 100).map(({ label }) => `Approaching ${label}`),
   );
+});
+
+it('refreshes a sparse set after 0.5 mile', () => {
+  const set = createMonitoredSet(
+    createStopIndex([], 528),
+    getOffsetPosition(0),
+  );
+
+  expect(set.refreshDistanceFt).toBe(FEET_PER_MILE / 2);
+});
+
+it('resets a stop that leaves the set and keeps its cooldown', async () => {
+  const app = await createMonitoringRuntime(buildStopsInLine(101, 1));
+  await driveThrough(app, [-200]);
+
+  await driveThrough(app, [300]);
+
+  expect(selectAlertStates(app.store.getState())[app.addressIds[0]!]).toEqual({
+    phase: 'outside',
+    firedAt: { approach: expect.any(Number) },
+  });
 });
 
 it('keeps the set while a parked driver receives an inaccurate fix', async () => {

@@ -48,7 +48,7 @@ it('draws the circle in meters', () => {
 
 it('shows the count of a cluster', () => {
   render(createMap({ markers: [{ ...PIN, kind: 'cluster', count: 12 }] }));
-  expect(screen.getByText('12')).toBeTruthy();
+  expect(screen.getByText('12')).toBeOnTheScreen();
 });
 
 it('reports the id of a pressed marker', () => {

@@ -23,7 +23,7 @@ import {
 import { selectBackgroundIssue } from '../store/monitoring-issue.selector';
 import { useStyles } from './monitoring-banner.style';
 
-/** Below this window width the stop's label takes the place of the icon. */
+/** Below this window width the icon is omitted, to widen the stop's label. */
 const MIN_WIDTH_WITH_ICON = 360;
 
 /** Starts and stops monitoring, and opens the Drive screen. */

@@ -107,6 +107,19 @@ it('speaks the next alert after speak rejects', async () => {
   expect(getSpokenTexts(app)).toEqual([expect.stringContaining('Arrived')]);
 });
 
+it('interrupts speech when monitoring stops', async () => {
+  const app = await createMonitoringRuntime();
+  const speechStart = new Promise<void>(resolve => {
+    app.services.speech.speak = () => new Promise(() => resolve());
+  });
+  driveThrough(app, [500]);
+  await speechStart;
+
+  await app.runtime.alertMonitor.stopMonitoring();
+
+  expect(app.services.speech.stopCount).toBe(1);
+});
+
 it('delivers an alert when storage is full', async () => {
   const app = await createMonitoringRuntime();
   app.services.storage.remainingWriteCount = 0;
@@ -120,7 +133,7 @@ it('delivers an alert while timers are paused', async () => {
   const app = await createMonitoringRuntime();
   jest.useFakeTimers();
 
-  await driveThrough(app, [500]).finally(() => jest.useRealTimers());
+  await driveThrough(app, [500]);
 
   expect(getSpokenTexts(app)).toEqual([APPROACH_SPEECH]);
 });

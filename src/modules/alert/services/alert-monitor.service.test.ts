@@ -15,7 +15,6 @@ import { selectIsMonitoring, selectStopReason } from '../store/alert.selector';
 const APPROACH = 'Approaching Maple Court';
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 function advanceHours(hours: number) {
   jest.setSystemTime(Date.now() + hours * 60 * 60_000);

@@ -2,7 +2,6 @@ import type { Alert } from '../alert.types';
 import { createSpeechQueue } from './speech-queue.service';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function buildAlert(label: string, overrides: Partial<Alert> = {}): Alert {
   return {

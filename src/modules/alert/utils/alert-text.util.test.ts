@@ -2,7 +2,7 @@ import { createI18n } from '../../../shared/i18n';
 import { getNotificationBody, getSpeechText } from './alert-text.util';
 import type { Alert } from '../alert.types';
 
-const english = createI18n('en').t;
+const translateToEnglish = createI18n('en').t;
 
 const approach: Alert = {
   type: 'approach',
@@ -13,14 +13,18 @@ const approach: Alert = {
 };
 
 it('speaks the label, the distance and then the code of an approach', () => {
-  expect(getSpeechText(approach, 'imperial', english)).toBe(
+  expect(getSpeechText(approach, 'imperial', translateToEnglish)).toBe(
     'Approaching Maple Court, 500 feet. Gate code: pound, 4, 8',
   );
 });
 
 it('speaks an arrival without a distance', () => {
   expect(
-    getSpeechText({ ...approach, type: 'arrival' }, 'imperial', english),
+    getSpeechText(
+      { ...approach, type: 'arrival' },
+      'imperial',
+      translateToEnglish,
+    ),
   ).toBe('Arrived at Maple Court. Gate code: pound, 4, 8');
 });
 
@@ -34,7 +38,7 @@ it.each([
   (distanceFt, units, expectedText) => {
     const alert = { ...approach, gateCode: '', distanceFt };
 
-    expect(getSpeechText(alert, units, english)).toBe(
+    expect(getSpeechText(alert, units, translateToEnglish)).toBe(
       `Approaching Maple Court, ${expectedText}.`,
     );
   },
@@ -43,13 +47,17 @@ it.each([
 it('does not interpret translation syntax in a label', () => {
   const label = '$t(common.back) {{distance}} & Sons';
 
-  expect(getSpeechText({ ...approach, label }, 'imperial', english)).toContain(
-    `Approaching ${label}, 500 feet.`,
-  );
+  expect(
+    getSpeechText({ ...approach, label }, 'imperial', translateToEnglish),
+  ).toContain(`Approaching ${label}, 500 feet.`);
 });
 
 it('omits the code from the notification of an address without one', () => {
   expect(
-    getNotificationBody({ ...approach, gateCode: '' }, 'imperial', english),
+    getNotificationBody(
+      { ...approach, gateCode: '' },
+      'imperial',
+      translateToEnglish,
+    ),
   ).toBe('500 ft away');
 });

@@ -1,15 +1,17 @@
 import { createI18n } from '../../../shared/i18n';
 import { getSpokenCode } from './code-speech.util';
 
-const english = createI18n('en').t;
-const spanish = createI18n('es').t;
+const translateToEnglish = createI18n('en').t;
+const translateToSpanish = createI18n('es').t;
 
 it('spells "#0482*" in English', () => {
-  expect(getSpokenCode('#0482*', english)).toBe('pound, 0, 4, 8, 2, star');
+  expect(getSpokenCode('#0482*', translateToEnglish)).toBe(
+    'pound, 0, 4, 8, 2, star',
+  );
 });
 
 it('spells "#0482*" in Spanish', () => {
-  expect(getSpokenCode('#0482*', spanish)).toBe(
+  expect(getSpokenCode('#0482*', translateToSpanish)).toBe(
     'numeral, 0, 4, 8, 2, asterisco',
   );
 });
@@ -20,13 +22,13 @@ it.each([
   ['Portón5', 'Portón, 5'],
   ["don't ring", "don't, ring"],
 ])('keeps the words of %p', (code, expectedText) => {
-  expect(getSpokenCode(code, english)).toBe(expectedText);
+  expect(getSpokenCode(code, translateToEnglish)).toBe(expectedText);
 });
 
 it('spells a run of letters that has no vowel', () => {
-  expect(getSpokenCode('BX-7', english)).toBe('B, X, dash, 7');
+  expect(getSpokenCode('BX-7', translateToEnglish)).toBe('B, X, dash, 7');
 });
 
 it('omits separators', () => {
-  expect(getSpokenCode('1, 2; (3)', english)).toBe('1, 2, 3');
+  expect(getSpokenCode('1, 2; (3)', translateToEnglish)).toBe('1, 2, 3');
 });
