@@ -69,7 +69,7 @@ def read_source(stream: BinaryIO, path: Path) -> Iterator[SourceRow | SkippedRow
 
 
 def _read_csv(lines: Iterable[str]) -> Iterator[SourceRow | SkippedRow]:
-    # Without strict mode, an unclosed quote would silently swallow the rows after it.
+    # Without strict mode, an unclosed quote would silently consume the rows after it.
     reader = csv.reader(lines, strict=True)
     columns = [column.strip().lower() for column in next(reader, [])]
     missing_columns = [column.upper() for column in _REQUIRED_COLUMNS if column not in columns]

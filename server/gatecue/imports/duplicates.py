@@ -26,17 +26,20 @@ class KnownAddress(NamedTuple):
 
 
 class DuplicateIndex:
-    """`matched_street` is the geocoder's spelling of an address that it matched."""
+    """The saved addresses and the earlier rows of a file.
+
+    `matched_street` is the geocoder's spelling of a row's street, or empty without a match.
+    """
 
     def __init__(self) -> None:
         self._addresses_by_key: defaultdict[AddressKey, list[KnownAddress]] = defaultdict(list)
 
     def add_address(self, address: AddressFields | ImportRow, matched_street: str = "") -> None:
         for key in _build_keys(address, matched_street):
-            self._addresses_by_key[key].append(_describe_address(address))
+            self._addresses_by_key[key].append(_build_known_address(address))
 
     def has_address(self, row: ImportRow, matched_street: str = "") -> bool:
-        new_address = _describe_address(row)
+        new_address = _build_known_address(row)
         max_distance_ft = SAME_STREET_DISTANCE_FT if row.street else SAME_BUILDING_DISTANCE_FT
         return any(
             new_address.extra_codes <= known.extra_codes
@@ -50,7 +53,7 @@ class DuplicateIndex:
         )
 
 
-def _describe_address(address: AddressFields | ImportRow) -> KnownAddress:
+def _build_known_address(address: AddressFields | ImportRow) -> KnownAddress:
     lat, lng = address.lat, address.lng
     return KnownAddress(
         position=None if lat is None or lng is None else Position(lat, lng),

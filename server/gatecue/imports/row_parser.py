@@ -33,7 +33,9 @@ class InvalidRowError(Exception):
 
 def parse_row(row: SheetRow) -> ImportRow:
     """Return `row` as ready if it has coordinates, and otherwise as needs_pin or invalid."""
-    street_line = _join(" ", _get_text(row, Column.HOUSE_NUMBER), _get_text(row, Column.STREET))
+    street_line = _join_non_empty(
+        " ", _get_text(row, Column.HOUSE_NUMBER), _get_text(row, Column.STREET)
+    )
     label = _get_text(row, Column.LABEL) or street_line[:MAX_LABEL_LENGTH].rstrip()
     street = _append_locality(street_line, row)
     try:
@@ -62,7 +64,7 @@ def parse_row(row: SheetRow) -> ImportRow:
 def _check_alignment(row: SheetRow) -> None:
     # An unquoted delimiter shifts every later value into the wrong column.
     has_extra_value = any(cell.text for cell in row.cells[len(row.header.titles) :])
-    if has_extra_value or len(row.cells) > max(len(row.header.titles), row.usual_cell_count):
+    if has_extra_value or len(row.cells) > max(len(row.header.titles), row.median_cell_count):
         raise InvalidRowError(ImportRowErrorCode.MISALIGNED_ROW)
 
 
@@ -70,28 +72,25 @@ def _read_fields(
     row: SheetRow, label: str, street: str, position: Position | None
 ) -> AddressFields:
     """Validate `row` by the rules of a saved address. Raises InvalidRowError."""
-    gate_code = _read_code(_get_cell(row, Column.GATE_CODE), ImportRowField.GATE_CODE)
+    gate_code = _read_unconverted_text(row, Column.GATE_CODE, ImportRowField.GATE_CODE)
     if not street and position is None and not (label and gate_code):
         raise InvalidRowError(ImportRowErrorCode.MISSING_ADDRESS, ImportRowField.STREET)
 
+    # AddressFields requires coordinates; `parse_row` drops these placeholders again.
     lat, lng = position or (0, 0)
-    alert_distance = _get_text(row, Column.ALERT_DISTANCE)
     values = {
         "label": label or f"{lat:.5f}, {lng:.5f}",
         "street": street,
         "lat": lat,
         "lng": lng,
-        "unit_info": _get_text(row, Column.UNIT),
+        "unit_info": _read_unconverted_text(row, Column.UNIT, ImportRowField.UNIT_INFO),
         "gate_code": gate_code,
         "extra_codes": _read_extra_codes(row),
         "instructions": _get_text(row, Column.INSTRUCTIONS),
         "private_notes": _read_notes(row),
+        # An unknown word gives None, which fails validation.
         "alert_enabled": _FLAGS_BY_WORD.get(fold_text(_get_text(row, Column.ALERT_ENABLED))),
-        "alert_distance_ft": (
-            int(alert_distance)
-            if re.fullmatch(r"[0-9]{1,6}", alert_distance)
-            else alert_distance or None
-        ),
+        "alert_distance_ft": _read_alert_distance(row),
     }
     try:
         return AddressFields.model_validate(values)
@@ -117,7 +116,7 @@ def _append_locality(street_line: str, row: SheetRow) -> str:
         "" if re.search(rf"\b{re.escape(part.casefold())}\b", typed_locality) else part
         for part in (_get_text(row, Column.CITY), _get_text(row, Column.STATE), zip_code)
     )
-    return _join(", ", street_line, city, _join(" ", state, zip_code))
+    return _join_non_empty(", ", street_line, city, _join_non_empty(" ", state, zip_code))
 
 
 def _read_position(row: SheetRow) -> Position | None:
@@ -140,10 +139,24 @@ def _parse_coordinate(text: str, max_degrees: int) -> float:
     return -abs(degrees) if match["hemisphere"] in ("s", "w") else degrees
 
 
-def _read_code(cell: Cell, field: ImportRowField) -> str:
-    if cell.is_converted:
+def _read_alert_distance(row: SheetRow) -> int | None:
+    text = _get_text(row, Column.ALERT_DISTANCE)
+    if not text:
+        return None
+    try:
+        return int(text)
+    except ValueError as error:
+        raise InvalidRowError(
+            ImportRowErrorCode.INVALID_VALUE, ImportRowField.ALERT_DISTANCE_FT
+        ) from error
+
+
+def _read_unconverted_text(
+    row: SheetRow, column: Column | ExtraCodeColumn, field: ImportRowField
+) -> str:
+    if _get_cell(row, column).is_converted:
         raise InvalidRowError(ImportRowErrorCode.CODE_NOT_TEXT, field)
-    return cell.text
+    return _get_text(row, column)
 
 
 def _read_extra_codes(row: SheetRow) -> list[dict[str, str]]:
@@ -152,8 +165,8 @@ def _read_extra_codes(row: SheetRow) -> list[dict[str, str]]:
     extra_codes = []
     for number in numbers:
         label = _get_text(row, ExtraCodeColumn(number, is_label=True))
-        code_cell = _get_cell(row, ExtraCodeColumn(number, is_label=False))
-        code = _read_code(code_cell, ImportRowField.EXTRA_CODES)
+        code_column = ExtraCodeColumn(number, is_label=False)
+        code = _read_unconverted_text(row, code_column, ImportRowField.EXTRA_CODES)
         if label or code:
             extra_codes.append({"label": label, "code": code})
     return extra_codes
@@ -163,11 +176,11 @@ def _read_notes(row: SheetRow) -> str:
     """Return the notes, followed by one "title: value" line for each unknown column."""
     known_indexes = set(row.header.indexes_by_column.values())
     unknown_values = [
-        _join(": ", title, cell.text)
+        _join_non_empty(": ", title, cell.text)
         for index, (title, cell) in enumerate(zip(row.header.titles, row.cells, strict=False))
         if cell.text and index not in known_indexes
     ]
-    return _join("\n", _get_text(row, Column.NOTES), *unknown_values)
+    return _join_non_empty("\n", _get_text(row, Column.NOTES), *unknown_values)
 
 
 def _get_cell(row: SheetRow, column: Column | ExtraCodeColumn) -> Cell:
@@ -180,5 +193,5 @@ def _get_text(row: SheetRow, column: Column | ExtraCodeColumn) -> str:
     return cell.raw_text if row.header.is_export else cell.text
 
 
-def _join(separator: str, *parts: str) -> str:
+def _join_non_empty(separator: str, *parts: str) -> str:
     return separator.join(part for part in parts if part)

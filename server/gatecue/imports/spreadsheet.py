@@ -7,6 +7,7 @@ import statistics
 import zipfile
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from bs4 import UnicodeDammit
 
@@ -32,7 +33,12 @@ class SheetRow:
     header: Header
     cells: list[Cell]
     # Exceeds the header's length where a program ends every data row with a delimiter.
-    usual_cell_count: int
+    median_cell_count: int
+
+
+class HeaderRow(NamedTuple):
+    row_number: int
+    header: Header
 
 
 def read_spreadsheet(extension: str, content: bytes) -> list[SheetRow]:
@@ -53,12 +59,12 @@ def _read_delimited_text(content: bytes) -> list[SheetRow]:
 
     def count_known_columns(delimiter: str) -> int:
         rows = _split_text(text, delimiter, strict=False)
-        found = _find_header(itertools.islice(rows, HEADER_SEARCH_ROW_COUNT))
-        return len(found[1].indexes_by_column) if found else 0
+        header_row = _find_header(itertools.islice(rows, HEADER_SEARCH_ROW_COUNT))
+        return len(header_row.header.indexes_by_column) if header_row else 0
 
     try:
         delimiter = max(_DELIMITERS, key=count_known_columns)
-        # Without strict mode, an unclosed quote would silently swallow the rows after it.
+        # Without strict mode, an unclosed quote would silently consume the rows after it.
         return _collect_rows({"": _split_text(text, delimiter, strict=True)})
     except csv.Error as error:
         raise SpreadsheetError(ErrorCode.UNREADABLE_FILE) from error
@@ -81,7 +87,7 @@ def _read_xlsx(content: bytes) -> list[SheetRow]:
             return _collect_rows(rows_by_sheet)
     except SpreadsheetError:
         raise
-    # openpyxl has no error type of its own: damaged input raises whatever its parser runs into.
+    # openpyxl has no error type of its own: damaged input raises any exception from its parser.
     except Exception as error:
         raise SpreadsheetError(ErrorCode.UNREADABLE_FILE) from error
 
@@ -93,18 +99,20 @@ def _collect_rows(rows_by_sheet: dict[str, Iterator[NumberedRow]]) -> list[Sheet
     for sheet_name, rows in rows_by_sheet.items():
         leading_rows = list(itertools.islice(rows, HEADER_SEARCH_ROW_COUNT))
         has_content = has_content or bool(leading_rows)
-        found = _find_header(leading_rows)
-        if found is None:
+        header_row = _find_header(leading_rows)
+        if header_row is None:
             continue
         has_header = True
-        header_row_number, header = found
-        usual_cell_count = statistics.median_low(
+        header_row_number, header = header_row
+        median_cell_count = statistics.median_low(
             len(cells) for row_number, cells in leading_rows if row_number >= header_row_number
         )
         for row_number, cells in itertools.chain(leading_rows, rows):
             is_repeated_header = tuple(cell.text for cell in cells) == header.titles
             if row_number > header_row_number and not is_repeated_header:
-                sheet_rows.append(SheetRow(sheet_name, row_number, header, cells, usual_cell_count))
+                sheet_rows.append(
+                    SheetRow(sheet_name, row_number, header, cells, median_cell_count)
+                )
             if len(sheet_rows) > MAX_ROW_COUNT:
                 raise SpreadsheetError(ErrorCode.TOO_MANY_ROWS)
     if has_content and not has_header:
@@ -112,11 +120,11 @@ def _collect_rows(rows_by_sheet: dict[str, Iterator[NumberedRow]]) -> list[Sheet
     return sheet_rows
 
 
-def _find_header(rows: Iterable[NumberedRow]) -> tuple[int, Header] | None:
-    """Return the number and header of the first row that names the most known columns."""
-    headers = [
-        (row_number, header)
+def _find_header(rows: Iterable[NumberedRow]) -> HeaderRow | None:
+    """Return the first row that names the most known columns."""
+    header_rows = [
+        HeaderRow(row_number, header)
         for row_number, cells in rows
         if (header := parse_header([cell.text for cell in cells]))
     ]
-    return max(headers, key=lambda item: len(item[1].indexes_by_column), default=None)
+    return max(header_rows, key=lambda row: len(row.header.indexes_by_column), default=None)

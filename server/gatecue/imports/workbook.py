@@ -5,6 +5,7 @@ import re
 import zipfile
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from typing import NamedTuple
 
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import coordinate_to_tuple
@@ -22,6 +23,11 @@ MAX_ROW_NUMBER = 1_048_576
 _MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]+\d+):[A-Z]+(\d+)"')
 
 
+class MergedRange(NamedTuple):
+    first_cell: Cell
+    last_row_number: int
+
+
 @contextmanager
 def open_sheets(content: bytes) -> Iterator[dict[str, Iterator[NumberedRow]]]:
     """Yield the non-empty rows of each visible sheet, by sheet name."""
@@ -35,34 +41,39 @@ def open_sheets(content: bytes) -> Iterator[dict[str, Iterator[NumberedRow]]]:
         reader.read()
         paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
         yield {
-            sheet.title: _read_rows(sheet, reader.archive.read(paths[sheet.title]))
+            sheet.title: _fill_merged_cells(
+                _read_rows(sheet), reader.archive.read(paths[sheet.title])
+            )
             for sheet in reader.wb.worksheets
             if sheet.sheet_state == "visible"
         }
 
 
-def _read_rows(sheet: Worksheet, sheet_xml: bytes) -> Iterator[NumberedRow]:
-    """A cell that is merged over several rows gives its value to each of them."""
-    last_rows_by_anchor = {
-        coordinate_to_tuple(anchor.decode()): int(last_row)
-        for anchor, last_row in _MERGED_RANGE.findall(sheet_xml)
-    }
-    merges_by_index: dict[int, tuple[Cell, int]] = {}
-
+def _read_rows(sheet: Worksheet) -> Iterator[NumberedRow]:
     # Explicit bounds override the dimensions in the file, which some programs write wrongly.
     rows = sheet.iter_rows(max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT + 1)
     for row_number, xlsx_cells in enumerate(rows, start=1):
         if all(cell.value is None for cell in xlsx_cells):
             continue
-        cells = [read_xlsx_cell(cell) for cell in xlsx_cells]
-        if cells.pop().text:
+        *cells, excess_cell = map(read_xlsx_cell, xlsx_cells)
+        if excess_cell.text:
             raise SpreadsheetError(ErrorCode.TOO_MANY_COLUMNS)
-
-        for index, (merged_cell, last_row) in merges_by_index.items():
-            if row_number <= last_row:
-                cells[index] = merged_cell
-        for index, cell in enumerate(cells):
-            if (row_number, index + 1) in last_rows_by_anchor:
-                merges_by_index[index] = cell, last_rows_by_anchor[row_number, index + 1]
         if any(cell.text for cell in cells):
             yield row_number, cells
+
+
+def _fill_merged_cells(rows: Iterator[NumberedRow], sheet_xml: bytes) -> Iterator[NumberedRow]:
+    """Copy the first cell of each merged range to the rows below it that the range covers."""
+    last_rows_by_first_cell = {
+        coordinate_to_tuple(first_cell.decode()): int(last_row)
+        for first_cell, last_row in _MERGED_RANGE.findall(sheet_xml)
+    }
+    ranges_by_index: dict[int, MergedRange] = {}
+    for row_number, cells in rows:
+        for index, cell in enumerate(cells):
+            merged_range = ranges_by_index.get(index)
+            if merged_range and row_number <= merged_range.last_row_number:
+                cells[index] = merged_range.first_cell
+            elif last_row_number := last_rows_by_first_cell.get((row_number, index + 1)):
+                ranges_by_index[index] = MergedRange(cell, last_row_number)
+        yield row_number, cells

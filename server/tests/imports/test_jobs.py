@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import UUID
 
 import pytest
@@ -13,7 +14,7 @@ from tests.imports.files import post_import, run_import
 CONTENT = b"address,code\n3 Fig Ln,4821\n5 Fig Ln,0071\n"
 
 
-def age_job(session, job_id, hours):
+def backdate_job(session, job_id, hours):
     expires_at = ImportJob.expires_at - timedelta(hours=hours)
     session.execute(update(ImportJob).where(ImportJob.id == job_id).values(expires_at=expires_at))
     session.commit()
@@ -66,7 +67,7 @@ def test_unusable_file_fails_with_its_cause(driver):
 
 
 def test_crash_ends_the_job(driver, monkeypatch):
-    monkeypatch.setattr(service, "classify_rows", None)
+    monkeypatch.setattr(service, "classify_rows", Mock(side_effect=RuntimeError))
 
     job = run_import(driver, CONTENT)
 
@@ -125,15 +126,15 @@ def test_file_is_discarded_when_its_job_ends(session, driver, content):
 
 def test_job_is_unreadable_after_a_day(session, driver):
     job = run_import(driver, CONTENT)
-    age_job(session, job["id"], hours=24)
+    backdate_job(session, job["id"], hours=24)
 
     assert driver.get(f"/imports/{job['id']}").status_code == 404
 
 
 def test_cleanup_deletes_only_jobs_older_than_a_day(session, driver):
     old_job, recent_job = run_import(driver, CONTENT), run_import(driver, CONTENT)
-    age_job(session, old_job["id"], hours=24)
-    age_job(session, recent_job["id"], hours=23)
+    backdate_job(session, old_job["id"], hours=24)
+    backdate_job(session, recent_job["id"], hours=23)
 
     delete_expired_imports()
 

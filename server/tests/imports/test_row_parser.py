@@ -108,7 +108,7 @@ def test_value_over_its_limit_makes_the_row_invalid(title, max_length, expected_
         ("address,lat,lng", "3 Fig Ln,142.5,-71", "invalid_coordinates"),
         ("address,alert enabled", "3 Fig Ln,maybe", "invalid_value"),
         ("address,alert distance (ft)", "3 Fig Ln,77", "invalid_value"),
-        ("address,code", "3 Fig Ln,1.23457E+11", "code_not_text"),
+        ("address,alert distance (ft)", "3 Fig Ln,far", "invalid_value"),
         ("address,code", "3 Fig Ln, Exampleton,4821", "misaligned_row"),
         ("address,code,notes", "3 Fig Ln, Exampleton,4821,", "misaligned_row"),
     ],

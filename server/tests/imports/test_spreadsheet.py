@@ -1,6 +1,6 @@
 import io
 import zipfile
-from datetime import datetime
+from datetime import date
 
 import pytest
 
@@ -98,11 +98,40 @@ def test_numeric_code_is_read_as_text(value, number_format, expected_code):
     assert read_rows(content, ".xlsx")[0].gate_code == expected_code
 
 
-@pytest.mark.parametrize("value", [datetime.fromisoformat("2026-12-04"), "#N/A", 1e16])
-def test_code_that_the_spreadsheet_converted_is_invalid(value):
-    content = build_xlsx([["Address", "Code"], ["3 Fig Ln", value]])
+@pytest.mark.parametrize(
+    ("value", "number_format"),
+    [
+        pytest.param(date(2026, 12, 4), "d-mmm", id="12-04"),
+        pytest.param("#NAME?", "General", id="=#4821"),
+        pytest.param(1e16, "General", id="17 digits"),
+        pytest.param(100_000, "0.00E+00", id="1E5"),
+        pytest.param(12, "0%", id="1200%"),
+        pytest.param(1.5, "# ?/?", id="1 1/2"),
+    ],
+)
+def test_code_that_the_spreadsheet_converted_is_invalid(value, number_format):
+    content = build_xlsx([["Address", "Code"], ["3 Fig Ln", value]], {"B2": number_format})
 
     assert read_rows(content, ".xlsx")[0].error_code == "code_not_text"
+
+
+@pytest.mark.parametrize(
+    "code",
+    ["1.00E+05", "1E+11", "4-Dec", "Dec-71", "12/4/2026", "2026-12-04", "2:00 AM", "#NAME?"],
+)
+def test_converted_code_saved_as_csv_is_invalid(code):
+    assert read_rows(f"address,code\n3 Fig Ln,{code}".encode())[0].error_code == "code_not_text"
+
+
+@pytest.mark.parametrize("code", ["#4821", "1E5", "12-04", "12-04-26", "12/4", "DEC1", "=1+1"])
+def test_code_that_was_not_converted_stays_as_typed(code):
+    assert read_rows(f"address,code\n3 Fig Ln,{code}".encode())[0].gate_code == code
+
+
+def test_unit_that_the_spreadsheet_converted_is_invalid():
+    [row] = read_rows(build_xlsx([["Address", "Unit"], ["3 Fig Ln", date(2026, 1, 2)]]), ".xlsx")
+
+    assert (row.error_code, row.error_field) == ("code_not_text", "unitInfo")
 
 
 def test_reads_every_sheet_that_has_a_header():
@@ -123,7 +152,7 @@ def test_accepts_the_maximum_row_count():
     assert len(read_spreadsheet(".csv", content)) == MAX_ROW_COUNT
 
 
-def test_rejects_one_row_more():
+def test_rejects_more_than_the_maximum_row_count():
     content = b"address\n" + b"3 Fig Ln\n" * (MAX_ROW_COUNT + 1)
 
     assert read_error_code(content) == ErrorCode.TOO_MANY_ROWS
@@ -143,7 +172,7 @@ def test_rejects_an_xlsx_that_unpacks_beyond_the_limit():
         pytest.param(b"3 Fig Ln,0071\n", ".csv", ErrorCode.MISSING_HEADER, id="no header"),
         pytest.param(b'address\n"3 Fig\n5 Fig\n', ".csv", ErrorCode.UNREADABLE_FILE, id="quote"),
         pytest.param(b"\x89PNG\r\n\x1a\n\0\0", ".csv", ErrorCode.UNREADABLE_FILE, id="image"),
-        pytest.param(build_xlsx([["a"]])[:500], ".xlsx", ErrorCode.UNREADABLE_FILE, id="cut XLSX"),
+        pytest.param(build_xlsx([["a"]])[:500], ".xlsx", ErrorCode.UNREADABLE_FILE, id="truncated"),
         pytest.param(build_zip(b"x"), ".xlsx", ErrorCode.UNREADABLE_FILE, id="other archive"),
     ],
 )
