@@ -85,7 +85,7 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },

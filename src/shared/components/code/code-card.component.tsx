@@ -6,8 +6,8 @@ import { AppText } from '../base/app-text.component';
 import { Icon } from '../base/icon.component';
 import { Touchable } from '../button/touchable.component';
 import { spellCode } from './code.util';
-import { FittedCode } from './fitted-code.component';
 import { useCopyCode } from './copy-code.hook';
+import { FittedCode } from './fitted-code.component';
 
 /** The main gate code of a detail screen. The whole card copies it. */
 export function CodeCard({ code }: { code: string }): ReactNode {

@@ -36,7 +36,11 @@ export function CodeList({ codes }: CodeListProps): ReactNode {
           >
             <View style={styles.texts}>
               <AppText style={styles.text}>{displayLabel}</AppText>
-              <AppText variant="code" style={[styles.text, styles.code]}>
+              <AppText
+                variant="code"
+                maxFontSizeMultiplier={1.5}
+                style={[styles.text, styles.code]}
+              >
                 {code}
               </AppText>
             </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   radius,
   sizes,
@@ -12,8 +12,8 @@ import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
 import { TextButton } from '../button/text-button.component';
 
-/** An action that would leave less width than this wraps below the message. */
-const MIN_CONTENT_WIDTH = 200;
+/** An action that would leave less width than this, times the font scale, wraps below the message. */
+const MIN_CONTENT_WIDTH = 165;
 
 interface NoticeProps {
   icon: IconName;
@@ -30,6 +30,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = toneColors[tone];
   return (
     <View
@@ -39,7 +40,9 @@ export function Notice({
         { backgroundColor: colors[background], borderColor: colors.border },
       ]}
     >
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Icon name={icon} color={foreground} />
         <AppText variant="secondary" color={foreground} style={styles.message}>
           {message}
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: MIN_CONTENT_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
