@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { AddressRecord } from './address.types';
 
-export interface RecordChanges {
+interface RecordChanges {
   records: AddressRecord[];
   removedIds: string[];
 }

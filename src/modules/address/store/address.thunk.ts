@@ -7,7 +7,7 @@ import { addressRecordsChanged } from './address.slice';
 import type { AddressFields, AddressRecord } from './address.types';
 import { getNextUpdatedAt, pickAddressFields } from '../utils/address.util';
 
-export interface AddressInput {
+interface AddressInput {
   /** Absent for a new address. */
   id?: string;
   fields: AddressFields;

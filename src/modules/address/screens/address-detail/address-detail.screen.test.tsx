@@ -11,6 +11,27 @@ async function openDetail(changes = {}) {
   return { ...phone, address: phone.api.getAddresses(phone.userId)[0] };
 }
 
+it('shows the instructions and the private notes', async () => {
+  await openDetail({ instructions: 'North gate', privateNotes: 'Dog' });
+
+  expect(screen.getByText('North gate')).toBeOnTheScreen();
+  expect(screen.getByText('Dog')).toBeOnTheScreen();
+});
+
+it('shows the distance from the latest fix', async () => {
+  const { services } = await openDetail({ lat: 42.001, lng: -71 });
+
+  await act(() => services.location.emitFix({ lat: 42, lng: -71 }));
+
+  expect(screen.getByText('360 ft')).toBeOnTheScreen();
+});
+
+it('shows the Shared badge on a shared address', async () => {
+  await openDetail({ shared: true });
+
+  expect(screen.getByText('Shared')).toBeOnTheScreen();
+});
+
 it('copies the gate code, whose label is read character by character', async () => {
   const { services } = await openDetail({ gateCode: '#0482' });
 

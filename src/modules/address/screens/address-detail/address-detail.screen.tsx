@@ -105,6 +105,9 @@ function AddressDetail({ address }: { address: SavedAddress }): ReactNode {
       )}
       <SyncErrorNotice address={address} />
       <CodeList codes={address.extraCodes} />
+      {address.shared && address.sharedEntryId !== null && (
+        <OwnEntryStatus entryId={address.sharedEntryId} />
+      )}
       <NoteCard
         icon="walk-outline"
         title={t('common.instructions')}
@@ -115,9 +118,6 @@ function AddressDetail({ address }: { address: SavedAddress }): ReactNode {
         title={t('address.detail.privateNotes')}
         text={address.privateNotes}
       />
-      {address.shared && address.sharedEntryId !== null && (
-        <OwnEntryStatus entryId={address.sharedEntryId} />
-      )}
       {shareSheet}
     </ScrollScreen>
   );

@@ -304,6 +304,19 @@ describe('errors', () => {
     expect(await screen.findByText('Offline — try again')).toBeOnTheScreen();
   });
 
+  it('repeats a failed street search on Retry', async () => {
+    const { api } = await openNewAddress();
+    const geocodeRoute = api.routes['GET /geocode'];
+    api.routes['GET /geocode'] = () => ({ status: 503 });
+    await fillField('Street', '18 birch');
+    await screen.findByRole('button', { name: 'Retry' });
+    api.routes['GET /geocode'] = geocodeRoute;
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('18 Birch St')).toBeOnTheScreen();
+  });
+
   it('stays open with the typed text when the write fails', async () => {
     const { services } = await openSavedAddress();
     await fillField('Gate code', '9900');

@@ -28,7 +28,7 @@ async function renderList(offsetsFt) {
   );
   await renderApp(phone);
   return {
-    moveTo: northFt =>
+    moveDriver: northFt =>
       act(() => phone.services.location.emitFix(getPoint(northFt))),
   };
 }
@@ -69,10 +69,29 @@ it('does not claim that there are no addresses when the first pull fails', async
   expect(screen.getByText('Waiting to download')).toBeOnTheScreen();
 });
 
-it('shows 640 ft as "640 ft" and 1.34 mi as "1.3 mi"', async () => {
-  const { moveTo } = await renderList([640, 1.34 * 5280]);
+it('shows the street, building and gate code in a row', async () => {
+  const phone = await createTestRuntime();
+  phone.api.putAddress(phone.userId, { unitInfo: 'Bldg C' });
 
-  await moveTo(0);
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: /Maple Court/ })).toHaveTextContent(
+    /1420 Maple Ave · Bldg C#4821/,
+  );
+});
+
+it('opens the editor from the floating Add button', async () => {
+  await renderList([1000]);
+
+  await pressButton('Add address');
+
+  expect(await screen.findByText('New address')).toBeOnTheScreen();
+});
+
+it('shows 640 ft as "640 ft" and 1.34 mi as "1.3 mi"', async () => {
+  const { moveDriver } = await renderList([640, 1.34 * 5280]);
+
+  await moveDriver(0);
 
   expect(screen.getByText('640 ft')).toBeOnTheScreen();
   expect(screen.getByText('1.3 mi')).toBeOnTheScreen();
@@ -85,19 +104,19 @@ it('sorts by last update without a position', async () => {
 });
 
 it('sorts by distance with a position', async () => {
-  const { moveTo } = await renderList([1000, 3000, 2000]);
+  const { moveDriver } = await renderList([1000, 3000, 2000]);
 
-  await moveTo(0);
+  await moveDriver(0);
 
   expect(getLabels()).toEqual(['Stop 0', 'Stop 2', 'Stop 1']);
 });
 
 it('defers reordering until the touch ends', async () => {
-  const { moveTo } = await renderList([0, 3000]);
-  await moveTo(0);
+  const { moveDriver } = await renderList([0, 3000]);
+  await moveDriver(0);
 
   fireEvent(screen.getByTestId('address-list'), 'touchStart');
-  await moveTo(3000);
+  await moveDriver(3000);
   const labelsDuringTouch = getLabels();
   fireEvent(screen.getByTestId('address-list'), 'touchEnd');
 
@@ -111,11 +130,11 @@ it('re-renders only the row whose distance text changed, among 5,000 addresses',
     { length: 4999 },
     (_, index) => (index + 5) * 5280,
   );
-  const { moveTo } = await renderList([800, ...distantOffsetsFt]);
-  await moveTo(0);
+  const { moveDriver } = await renderList([800, ...distantOffsetsFt]);
+  await moveDriver(0);
   stopCardSpy.mockClear();
 
-  await moveTo(150);
+  await moveDriver(150);
 
   expect(stopCardSpy.mock.calls.map(([props]) => props.distanceText)).toEqual([
     '650 ft',

@@ -6,7 +6,6 @@ import {
   ListGroup,
   ListRow,
   RowLayout,
-  TextButton,
 } from '../../../../../shared/components';
 import { useDistanceText } from '../../../../location/hooks/distance-text.hook';
 import type { StreetLookup } from '../street-lookup.hook';
@@ -33,9 +32,16 @@ export function StreetCandidates({
           color="warning"
           label={t(`errors.${getErrorCode(candidates.error)}`)}
           description={t('address.editor.pinInstead')}
-        >
-          <TextButton label={t('common.retry')} onPress={candidates.refetch} />
-        </RowLayout>
+        />
+      )}
+      {candidates?.isError && (
+        <ListRow
+          icon="refresh"
+          color="link"
+          label={t('common.retry')}
+          hasChevron={false}
+          onPress={candidates.refetch}
+        />
       )}
       {candidates?.data?.length === 0 && (
         <RowLayout
