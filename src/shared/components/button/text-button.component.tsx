@@ -30,7 +30,12 @@ export function TextButton({
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <AppText variant="action" color={color} style={styles.label}>
+      <AppText
+        variant="action"
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

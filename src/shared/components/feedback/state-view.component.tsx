@@ -31,7 +31,7 @@ export function StateView({
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {children && <View style={styles.actions}>{children}</View>}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  title: { marginTop: spacing.sm },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
+  message: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.lg },
 });

@@ -25,6 +25,7 @@ export function AddressListState({
         title={t('address.list.noMatchTitle')}
         message={t('address.list.noMatchMessage')}
       >
+        {addButton}
         <Button
           label={t('address.list.showAll')}
           variant="secondary"

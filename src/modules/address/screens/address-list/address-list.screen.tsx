@@ -25,6 +25,8 @@ export function AddressListScreen(): ReactNode {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const viewModel = useAddressListViewModel();
+  // The states without rows have their own Add button, which the floating one would cover.
+  const hasRows = viewModel.visibleAddresses.length > 0;
 
   return (
     <Screen header={<AppBar variant="tab" title={t('address.list.title')} />}>
@@ -72,10 +74,10 @@ export function AddressListScreen(): ReactNode {
         windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={[
           styles.content,
-          viewModel.hasAddresses && styles.contentAboveAddButton,
+          hasRows && styles.contentAboveAddButton,
         ]}
       />
-      {viewModel.hasAddresses && (
+      {hasRows && (
         <IconButton
           icon="add"
           iconSize={30}
