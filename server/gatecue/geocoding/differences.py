@@ -15,7 +15,7 @@ class Difference(StrEnum):
 
     # House number
     DETACHED_NUMBER = auto()  # "120 a" read as 120-A, or "two" as 2
-    OTHER_NUMBER = auto()  # "122"
+    OTHER_NUMBER = auto()  # 122, offered in place of 120
 
     # Street name
     UNTYPED_LAST_WORD = auto()  # "w old", where the text ends

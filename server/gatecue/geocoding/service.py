@@ -17,7 +17,7 @@ MAX_CANDIDATE_COUNT = 5
 NEAREST_NUMBER_COUNT = 3
 # A candidate is listed only if it costs at most this much more than the best one.
 COST_MARGIN = 5
-# A street with the typed number this much farther away does not hide the nearest street.
+# A match this much farther away than the best street is in another region.
 LOCAL_DISTANCE_FT = 25 * 5280
 REVERSE_RADIUS_M = 300 * 0.3048
 
