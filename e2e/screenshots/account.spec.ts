@@ -228,9 +228,9 @@ test('a sign-out that loses data', async ({
 
 test('a slow upload', async ({ driver, openPhone, capture, t }) => {
   const phone = await openPhone(driver);
-  await phone.getRow('Maple Court').waitFor();
+  await phone.getRow('Juniper Flats').waitFor();
   await phone.updateDevice({ isOnline: false });
-  await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');
+  await phone.editAddress('Juniper Flats', t('common.gateCode'), '#4822');
   await expect(phone.getText(t('address.editor.saved'))).not.toBeInViewport();
   await stallRequests(phone, /api\/addresses\//);
   await phone.updateDevice({ isOnline: true });
