@@ -23,7 +23,7 @@ import {
 import { selectBackgroundIssue } from '../store/monitoring-issue.selector';
 import { useStyles } from './monitoring-banner.style';
 
-/** Below this window width the icon is omitted, to widen the stop's label. */
+/** Below this window width, times the font scale, the icon is omitted, to widen the stop's label. */
 const MIN_WIDTH_WITH_ICON = 360;
 
 /** Starts and stops monitoring, and opens the Drive screen. */
@@ -33,7 +33,8 @@ export function MonitoringBanner(): ReactNode {
   const navigation = useNavigation();
   const isMonitoring = useAppSelector(selectIsMonitoring);
   const { startMonitoring, stopMonitoring } = useMonitoringControls();
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width >= MIN_WIDTH_WITH_ICON * fontScale;
   const action = isMonitoring ? 'stop' : 'start';
   return (
     <View style={[styles.banner, isMonitoring && styles.activeBanner]}>
@@ -55,7 +56,6 @@ export function MonitoringBanner(): ReactNode {
         <BannerText
           variant="action"
           color={isMonitoring ? 'banner' : 'onPrimary'}
-          maxFontSizeMultiplier={1.4}
         >
           {t(`alert.banner.${action}`)}
         </BannerText>

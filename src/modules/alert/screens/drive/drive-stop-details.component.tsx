@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Card,
-  CodeChip,
   FittedCode,
+  spellCode,
 } from '../../../../shared/components';
 import { useStyles } from './drive.style';
 import type { DriveStop } from './drive.view-model';
@@ -41,7 +41,7 @@ export function DriveStopDetails({ stop }: { stop: DriveStop }): ReactNode {
         <AppText
           role="heading"
           variant={isCompact ? 'title' : 'display'}
-          numberOfLines={2}
+          numberOfLines={isCompact ? 1 : 2}
           maxFontSizeMultiplier={1.3}
         >
           {label}
@@ -81,7 +81,18 @@ export function DriveStopDetails({ stop }: { stop: DriveStop }): ReactNode {
           <AppText color="textSecondary">
             {extraCode.label || t('common.otherCode')}
           </AppText>
-          <CodeChip code={extraCode.code} />
+          {/* CodeChip would truncate a long code. */}
+          <View style={styles.extraCodeChip}>
+            <AppText
+              variant="code"
+              color="onCodeChip"
+              maxFontSizeMultiplier={1.5}
+              aria-label={spellCode(extraCode.code)}
+              style={styles.extraCodeText}
+            >
+              {extraCode.code}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>

@@ -79,6 +79,15 @@ it('keeps the screen awake until it closes', async () => {
   expect(services.wakeLock.isHeld).toBe(false);
 });
 
+it('starts alerts that are off', async () => {
+  const { runtime, services } = await renderDriveScreen([480]);
+  await act(() => runtime.alertMonitor.stopMonitoring());
+
+  await pressButton('Alerts are off · Start');
+
+  expect(services.location.trackingMode).toBe('background');
+});
+
 it('opens the editor on "Save here"', async () => {
   await renderDriveScreen([480]);
 

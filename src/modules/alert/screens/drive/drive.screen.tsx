@@ -66,15 +66,6 @@ export function DriveScreen(): ReactNode {
           <DrivePlaceholder content={content} />
         )}
         {hasAccess && <MonitoringNotices />}
-        {hasAccess && !viewModel.isMonitoring && (
-          <Button
-            icon="navigate-outline"
-            variant="secondary"
-            label={t('alert.drive.startAlerts')}
-            onPress={viewModel.startMonitoring}
-            style={styles.control}
-          />
-        )}
         {content.kind === 'stop' && content.nextStop && (
           <NextStopRow
             stop={content.nextStop}
@@ -83,6 +74,16 @@ export function DriveScreen(): ReactNode {
         )}
       </ScrollView>
 
+      {/* Outside the scroll view, so that long instructions cannot hide that alerts are off. */}
+      {hasAccess && !viewModel.isMonitoring && (
+        <Button
+          icon="navigate-outline"
+          variant="secondary"
+          label={t('alert.drive.startAlerts')}
+          onPress={viewModel.startMonitoring}
+          style={styles.start}
+        />
+      )}
       <View style={styles.footer}>
         {content.kind === 'stop' && (
           <Button

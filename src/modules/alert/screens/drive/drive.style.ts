@@ -39,6 +39,14 @@ export const useStyles = createStyleHook(colors => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  extraCodeChip: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.codeChip,
+  },
+  extraCodeText: { fontSize: 22, lineHeight: 28 },
   nextStop: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,9 +60,14 @@ export const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.surface,
   },
   nextStopTexts: { flex: 1 },
-  control: { minHeight: sizes.driveControl },
+  start: {
+    minHeight: sizes.driveControl,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.xl,
+  },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
@@ -62,7 +75,6 @@ export const useStyles = createStyleHook(colors => ({
   footerControl: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: spacing.md,
     minHeight: sizes.driveControl,
   },
 }));
