@@ -28,6 +28,9 @@ from gatecue.entries.schemas import SharedEntry
 
 MAX_RESULT_COUNT = 50
 METERS_PER_MILE = 1609.344
+# A KNN scan fails with "index returned tuples in wrong order" if PostGIS rounds an entry's distance
+# to zero and its index does not, as for longitudes 180 and -180. So the scan starts 1 cm away.
+KNN_OFFSET_DEGREES = 9e-8
 
 Number = float | ColumnElement[float]
 
@@ -67,7 +70,8 @@ def build_point(lat: Number, lng: Number) -> ColumnElement[Any]:
 
 def build_distance(lat: Number, lng: Number) -> ColumnElement[float]:
     """Great-circle meters. Ordering by this operator is a KNN scan of the GiST index."""
-    return Entry.location.op("<->", return_type=Double[float]())(build_point(lat, lng))
+    origin = build_point(lat + KNN_OFFSET_DEGREES, lng)
+    return Entry.location.op("<->", return_type=Double[float]())(origin)
 
 
 def is_within_radius(lat: Number, lng: Number, radius_mi: Number) -> ColumnElement[bool]:

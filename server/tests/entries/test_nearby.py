@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 from tests.support.drivers import LAT, LNG, get_error, get_values, offset_latitude
 
@@ -42,6 +43,17 @@ def test_nearby_crosses_the_antimeridian(driver):
     driver.share_address(lng=-179.999)
 
     assert len(driver.list_nearby_entries(lng=179.999)) == 1
+
+
+@pytest.mark.parametrize(
+    ("lat", "entry_lng", "query_lng"),
+    [(0, 0, 1e-13), (-16.8, 180, -180), (90, 0, 45), (-90, 0, 45)],
+)
+def test_nearby_lists_an_entry_at_almost_the_same_point(session, driver, lat, entry_lng, query_lng):
+    driver.share_address(lat=lat, lng=entry_lng)
+    session.execute(text("SET LOCAL enable_sort = off"))  # Selects the plan of a large table.
+
+    assert len(driver.list_nearby_entries(lat=lat, lng=query_lng)) == 1
 
 
 @pytest.mark.parametrize(
