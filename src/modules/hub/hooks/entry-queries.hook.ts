@@ -76,13 +76,7 @@ export function useNearbyEntries(
       );
     },
     // After a failed refetch, the cached entries are those of an earlier origin.
-    select: entries =>
-      entries &&
-      origin &&
-      entries.filter(
-        entry =>
-          getDistanceFt(origin, entry) <= NEARBY_RADIUS_MI * FEET_PER_MILE,
-      ),
+    select: entries => entries && origin && getEntriesNear(origin, entries),
     enabled: isEnabled,
   });
 
@@ -158,6 +152,21 @@ export function useReportEntry(
       ),
     onSettled: () => invalidateEntries(queryClient),
   });
+}
+
+/** Nearest first. */
+function getEntriesNear(
+  origin: Coordinates,
+  entries: SharedEntry[],
+): SharedEntry[] {
+  return entries
+    .filter(
+      entry => getDistanceFt(origin, entry) <= NEARBY_RADIUS_MI * FEET_PER_MILE,
+    )
+    .sort(
+      (left, right) =>
+        getDistanceFt(origin, left) - getDistanceFt(origin, right),
+    );
 }
 
 function getEntryKey(entryId: string): string[] {

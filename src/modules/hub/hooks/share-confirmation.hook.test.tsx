@@ -10,7 +10,10 @@ let phone: TestRuntime;
 
 beforeEach(async () => {
   phone = await createTestRuntime();
-  phone.api.putAddress(phone.userId, { instructions: 'Use the north gate' });
+  phone.api.putAddress(phone.userId, {
+    instructions: 'Use the north gate',
+    privateNotes: 'Dog in the yard',
+  });
   await renderApp(phone);
   await pressButton(/Maple Court/);
   await pressButton('Share');
@@ -24,6 +27,12 @@ it('shows the published values before the first share', async () => {
   expect(
     await screen.findByLabelText('Share with other drivers?'),
   ).toHaveTextContent(/1420 Maple Ave.*#4821.*Use the north gate.*Dana Reyes/);
+});
+
+it('omits the label and the private notes from the preview', async () => {
+  expect(
+    await screen.findByLabelText('Share with other drivers?'),
+  ).not.toHaveTextContent(/Maple Court|Dog in the yard/);
 });
 
 it('shares nothing when the driver declines', async () => {

@@ -43,12 +43,6 @@ export function HubScreen(): ReactNode {
             onChangeText={viewModel.setSearchText}
           />
         )}
-        {hasResults && content.refreshError && (
-          <RequestErrorNotice
-            error={content.refreshError}
-            onRetry={viewModel.refreshEntries}
-          />
-        )}
       </View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -63,19 +57,27 @@ export function HubScreen(): ReactNode {
           renderItem={({ item }) => <EntryCard entry={item} />}
           ListHeaderComponent={
             hasResults ? (
-              <AppText
-                role="heading"
-                aria-live="polite"
-                variant="sectionLabel"
-                color="textMuted"
-              >
-                {formatResultCount(
-                  segment,
-                  content.entries.length,
-                  radiusText,
-                  t,
+              <View style={styles.listHeader}>
+                {content.refreshError && (
+                  <RequestErrorNotice
+                    error={content.refreshError}
+                    onRetry={viewModel.refreshEntries}
+                  />
                 )}
-              </AppText>
+                <AppText
+                  role="heading"
+                  aria-live="polite"
+                  variant="sectionLabel"
+                  color="textMuted"
+                >
+                  {formatResultCount(
+                    segment,
+                    content.entries.length,
+                    radiusText,
+                    t,
+                  )}
+                </AppText>
+              </View>
             ) : null
           }
           ListEmptyComponent={<HubState viewModel={viewModel} />}

@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },
-  state: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  listHeader: { gap: spacing.md },
+  state: { flexGrow: 1 },
 });

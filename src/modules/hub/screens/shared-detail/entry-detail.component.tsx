@@ -28,10 +28,14 @@ import {
 
 interface EntryDetailProps {
   entry: SharedEntry;
-  notice: ReactNode;
+  /** Follows the codes, so that a late failure does not move them. */
+  errorNotice: ReactNode;
 }
 
-export function EntryDetail({ entry, notice }: EntryDetailProps): ReactNode {
+export function EntryDetail({
+  entry,
+  errorNotice,
+}: EntryDetailProps): ReactNode {
   const { t } = useTranslation();
   const viewModel = useSharedDetailViewModel(entry);
   const distanceText = useDistanceText(entry);
@@ -48,7 +52,6 @@ export function EntryDetail({ entry, notice }: EntryDetailProps): ReactNode {
       header={<AppBar title={t('hub.detail.title')} action={reportButton} />}
       footer={<EntryActions entry={entry} viewModel={viewModel} />}
     >
-      {notice}
       {entry.status === 'hidden' && (
         <Notice
           icon="eye-off-outline"
@@ -82,6 +85,7 @@ export function EntryDetail({ entry, notice }: EntryDetailProps): ReactNode {
         <CodeCard code={entry.gateCode} />
       )}
       <CodeList codes={entry.extraCodes} />
+      {errorNotice}
       <NoteCard
         icon="walk-outline"
         title={t('common.instructions')}

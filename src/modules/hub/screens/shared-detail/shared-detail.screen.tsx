@@ -62,7 +62,7 @@ export function SharedDetailScreen({
   return (
     <EntryDetail
       entry={entry}
-      notice={
+      errorNotice={
         error &&
         !isFetching && <RequestErrorNotice error={error} onRetry={refetch} />
       }
