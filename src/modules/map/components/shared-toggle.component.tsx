@@ -6,7 +6,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { AppText, Icon, Toggle } from '../../../shared/components';
+import { AppText, Icon, Toggle, Touchable } from '../../../shared/components';
 import {
   createStyleHook,
   radius,
@@ -33,17 +33,31 @@ export function SharedToggle({
   const { t } = useTranslation();
   return (
     <View style={[styles.pill, style]}>
-      {isLoading ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.primary}
-        />
-      ) : (
-        <Icon name="people-outline" color="text" />
-      )}
-      <AppText variant="action" aria-hidden style={styles.label}>
-        {t('map.shared')}
-      </AppText>
+      {/* The switch alone is smaller than a touch target. Screen readers use the switch. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.labelArea}
+      >
+        {isLoading ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.primary}
+          />
+        ) : (
+          <Icon name="people-outline" color="text" />
+        )}
+        <AppText
+          variant="action"
+          aria-hidden
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
+          {t('map.shared')}
+        </AppText>
+      </Touchable>
       <Toggle label={t('map.showShared')} value={value} onChange={onChange} />
     </View>
   );
@@ -55,14 +69,20 @@ const useStyles = createStyleHook(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
+  },
+  labelArea: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
   },
   label: { flexShrink: 1 },
 }));

@@ -7,7 +7,7 @@ export const TILE_SIZE_PX = 256;
 const NEIGHBORHOOD_DELTA = 0.015;
 const MIN_FITTED_DELTA = 0.002;
 /** Keeps the outermost pins clear of the screen edges and the map controls. */
-const FIT_PADDING_FACTOR = 1.6;
+const FIT_PADDING_FACTOR = 2;
 
 const COUNTRY_REGION: MapRegion = {
   lat: 39,

@@ -60,6 +60,16 @@ it('opens Shared Detail from the card of a shared pin', async () => {
   expect(await screen.findByText('Shared by NightRoute')).toBeOnTheScreen();
 });
 
+it('shows the shared stops on a press of the toggle label', async () => {
+  shareAsOtherDriver(phone);
+  await renderTab(phone, 'Map');
+  fireEvent.press(screen.getByText('Shared', { includeHiddenElements: true }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Shared: 52 Birch St' }),
+  ).toBeOnTheScreen();
+});
+
 it('requests no shared stops while the toggle is off', async () => {
   await renderTab(phone, 'Map');
 

@@ -16,15 +16,15 @@ export const useStyles = createStyleHook(colors => ({
   topRow: {
     flex: 1,
     flexDirection: 'row',
+    justifyContent: 'space-between',
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  layerControls: { flex: 1, gap: spacing.md, pointerEvents: 'box-none' },
   viewControls: { gap: spacing.md, pointerEvents: 'box-none' },
   floating: { boxShadow: shadows.floating },
   floatingNotice: { borderRadius: radius.card, boxShadow: shadows.floating },
   hint: {
-    alignSelf: 'flex-start',
+    alignSelf: 'center',
     maxWidth: '100%',
     borderRadius: radius.pill,
     boxShadow: shadows.floating,

@@ -50,19 +50,12 @@ export function StopMap({
       />
       <View style={[styles.overlay, { paddingTop: insets.top + spacing.md }]}>
         <View style={styles.topRow}>
-          <View style={styles.layerControls}>
-            <SharedToggle
-              value={layers.isSharedVisible}
-              isLoading={shared.isLoading}
-              onChange={layers.setIsSharedVisible}
-              style={styles.floating}
-            />
-            {shared.isIncomplete && (
-              <View style={styles.hint}>
-                <Badge icon="search-outline" label={t('map.zoomIn')} />
-              </View>
-            )}
-          </View>
+          <SharedToggle
+            value={layers.isSharedVisible}
+            isLoading={shared.isLoading}
+            onChange={layers.setIsSharedVisible}
+            style={styles.floating}
+          />
           <View style={styles.viewControls}>
             <IconButton
               icon="locate"
@@ -82,6 +75,11 @@ export function StopMap({
             )}
           </View>
         </View>
+        {shared.isIncomplete && (
+          <View style={styles.hint}>
+            <Badge icon="search-outline" label={t('map.zoomIn')} />
+          </View>
+        )}
         {shared.error && (
           <View style={styles.floatingNotice}>
             <RequestErrorNotice
