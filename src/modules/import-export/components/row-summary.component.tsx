@@ -22,7 +22,7 @@ export function RowSummary({
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={2}>
           {label || fallbackTitle}
         </AppText>
         {subtitle !== '' && (
@@ -31,17 +31,18 @@ export function RowSummary({
           </AppText>
         )}
       </View>
-      {gateCode !== '' && (
-        <View style={styles.code}>
-          <CodeChip code={gateCode} />
-        </View>
-      )}
+      {gateCode !== '' && <CodeChip code={gateCode} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-  code: { maxWidth: '45%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  // A code wider than the rest of the row wraps below the texts.
+  texts: { flexGrow: 1, flexBasis: '65%', gap: 2 },
 });

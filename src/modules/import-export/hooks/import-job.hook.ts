@@ -17,7 +17,7 @@ import {
   type TransferFailure,
 } from '../utils/transfer-failure.util';
 
-const POLL_INTERVAL_MS = 700;
+export const POLL_INTERVAL_MS = 700;
 
 export type ImportProgress =
   | { phase: 'syncing' }
@@ -69,7 +69,12 @@ export function useImportJob(): ImportJobControls {
 
   const upload = useMutation({ mutationFn: uploadFile });
   const jobId = upload.data;
-  const { data: job, error: pollError } = useQuery({
+  const {
+    data: job,
+    error: pollError,
+    dataUpdatedAt,
+    errorUpdatedAt,
+  } = useQuery({
     queryKey: ['imports', jobId],
     queryFn:
       jobId === undefined
@@ -116,7 +121,8 @@ export function useImportJob(): ImportJobControls {
         phase: 'matching',
         processedRowCount: job?.processedRowCount ?? 0,
         totalRowCount: job?.totalRowCount ?? 0,
-        isReconnecting: pollError !== null,
+        // Until a poll succeeds, each new poll resets `pollError` to null.
+        isReconnecting: errorUpdatedAt > dataUpdatedAt,
       },
     };
   }

@@ -49,12 +49,12 @@ export function DraftList({ drafts, addedCount }: DraftListProps): ReactNode {
                 message={t('importExport.result.added', { count: addedCount })}
               />
             )}
-            <View>
+            <View style={styles.heading}>
               <AppText role="heading" variant="title">
                 {t('importExport.drafts.title', { count: drafts.length })}
               </AppText>
               <AppText color="textSecondary">
-                {t('importExport.drafts.message')}
+                {t('importExport.drafts.message', { count: drafts.length })}
               </AppText>
             </View>
           </View>

@@ -14,6 +14,7 @@ import {
 } from '../../../../../test/test-runtime';
 import { selectAddresses } from '../../../address/store/address.selector';
 import { saveAddress } from '../../../address/store/address.thunk';
+import { POLL_INTERVAL_MS } from '../../hooks/import-job.hook';
 import { MAX_FILE_BYTES } from '../../repositories/spreadsheet.repository';
 import { selectPendingDrafts } from '../../store/import-draft.selector';
 
@@ -184,6 +185,18 @@ describe('progress and failures', () => {
     expect(
       await screen.findByText('Review import', {}, { timeout: 5000 }),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the lost-connection notice during the next poll', async () => {
+    stubImportJob(phone, {});
+    phone.connection.intercept = (request, forward) =>
+      request.path.startsWith('/imports/') ? null : forward();
+    await pressButton('Choose a file');
+    await screen.findByText(/Connection lost/);
+    phone.connection.intercept = () => new Promise(() => {});
+    await act(() => jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS));
+
+    expect(screen.getByText(/Connection lost/)).toBeOnTheScreen();
   });
 
   it('rejects a file over 5 MB without uploading it', async () => {

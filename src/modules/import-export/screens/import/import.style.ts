@@ -3,6 +3,7 @@ import { createStyleHook, radius, spacing } from '../../../../shared/theme';
 export const useStyles = createStyleHook(colors => ({
   list: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
   listHeader: { gap: spacing.md, marginBottom: spacing.xs },
+  heading: { gap: spacing.xs },
   progressCard: { gap: spacing.lg, paddingVertical: spacing.lg },
   progressTrack: {
     height: 8,
