@@ -1,4 +1,9 @@
-import { stallRequests, test } from '../support/capture';
+import {
+  failRequests,
+  LONG_STOP,
+  stallRequests,
+  test,
+} from '../support/capture';
 
 const CSV = `Name,Address,City,Unit,Gate code
 Cedar Place,400 Cedar Street,Larkfield,Bldg 2,0071
@@ -14,6 +19,10 @@ test('an import', async ({ driver, openPhone, capture, t }) => {
   await phone.pressButton(t('common.settings'));
   await phone.pressButton(t('settings.data.import'));
   await capture('import', phone.getText(t('importExport.guide.title')));
+  await capture(
+    'import-guide-end',
+    phone.getText(t('importExport.guide.privacy.description')),
+  );
 
   await phone.pickFile(t('importExport.chooseFile'), 'codes.csv', CSV);
   for (const status of [
@@ -41,6 +50,55 @@ test('an import', async ({ driver, openPhone, capture, t }) => {
   await capture('import-done', phone.getText(t('importExport.result.message')));
 });
 
+test('an import with long rows that need a pin', async ({
+  driver,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const fileName = 'Larkfield north route gate codes, updated January.csv';
+  const csv = `Name,Address,Unit,Gate code
+"${LONG_STOP.label}",past the water tower on the county road,"${LONG_STOP.unitInfo}","${LONG_STOP.gateCode}"
+Old Mill,behind the old mill,,2468
+`;
+  const phone = await openPhone(driver);
+  await phone.pressButton(t('common.settings'));
+  await phone.pressButton(t('settings.data.import'));
+  await phone.pickFile(t('importExport.chooseFile'), fileName, csv);
+  await capture('import-preview-long-text', phone.getText(LONG_STOP.gateCode));
+  await phone.pressButton(t('importExport.preview.keepDrafts', { count: 2 }));
+  await capture(
+    'import-drafts-long-text',
+    phone.getButton(t('importExport.drafts.dismissAll')),
+  );
+  await phone.pressButton(t('importExport.result.done'));
+  await capture(
+    'import-drafts-banner',
+    phone.getButton(t('importExport.drafts.review')),
+  );
+  await phone.pressButton(t('importExport.drafts.review'));
+  await capture(
+    'import-drafts-later',
+    phone.getText(t('importExport.drafts.title', { count: 2 })),
+  );
+  await phone.pickFile(t('importExport.chooseFile'), fileName, csv);
+  await capture(
+    'import-nothing-new',
+    phone.getText(t('importExport.preview.nothingNew')),
+  );
+});
+
+test('an export', async ({ driver, openPhone, capture, t }) => {
+  const phone = await openPhone(driver);
+  await phone.pressButton(t('common.settings'));
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('settings.data.export'));
+  await capture(
+    'export-offline',
+    phone.getText(t('importExport.export.failure.offline')),
+  );
+});
+
 test('a failed import', async ({ createDriver, openPhone, capture, t }) => {
   const phone = await openPhone(await createDriver());
   await phone.pressButton(t('address.list.import'));
@@ -55,8 +113,20 @@ test('a failed import', async ({ createDriver, openPhone, capture, t }) => {
   await capture('import-progress', phone.page.getByRole('progressbar').first());
 
   await phone.pressButton(t('common.cancel'));
-  await phone.updateDevice({ isOnline: false });
+  await failRequests(phone, /api\/imports\//, 503, 'service_unavailable');
   await phone.pickFile(t('importExport.chooseFile'), 'codes.csv', CSV);
+  await capture(
+    'import-reconnecting',
+    phone.getText(t('importExport.progress.reconnecting')),
+  );
+  await failRequests(phone, /api\/imports\//, 404, 'not_found');
+  await capture(
+    'import-failed',
+    phone.getText(t('importExport.failure.unknown.title')),
+  );
+
+  await phone.updateDevice({ isOnline: false });
+  await phone.pressButton(t('common.retry'));
   await capture(
     'import-offline',
     phone.getText(t('importExport.failure.offline.title')),
