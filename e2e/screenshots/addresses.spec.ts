@@ -142,12 +142,13 @@ test('a new address', async ({ driver, openPhone, capture, t }) => {
 });
 
 test('a new address without a pin', async ({
-  createDriver,
+  driver,
   openPhone,
   capture,
   t,
 }) => {
-  const phone = await openPhone(await createDriver(), { hasGpsSignal: false });
+  const phone = await openPhone(driver, { hasGpsSignal: false });
+  await phone.getRow('Maple Court').waitFor();
   await phone.pressButton(t('address.list.add'));
   await phone.pressButton(t('address.editor.useCurrentLocation'));
   await capture(
