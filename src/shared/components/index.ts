@@ -27,7 +27,7 @@ export * from './form/form-text-field.component';
 export * from './form/search-field.component';
 export * from './form/text-field.component';
 export * from './form/toggle.component';
-export * from './layout/app-bar.component';
+export * from './layout/screen-header.component';
 export * from './layout/detail-header.component';
 export * from './layout/note-card.component';
 export * from './layout/screen.component';

@@ -6,7 +6,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { AppText, Icon, Toggle, Touchable } from '../../../shared/components';
+import { AppText, Icon, Toggle, ToggleLabel } from '../../../shared/components';
 import {
   createStyleHook,
   radius,
@@ -33,14 +33,7 @@ export function SharedToggle({
   const { t } = useTranslation();
   return (
     <View style={[styles.pill, style]}>
-      {/* The switch alone is smaller than a touch target. Screen readers use the switch. */}
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        style={styles.labelArea}
-      >
+      <ToggleLabel value={value} onChange={onChange} style={styles.labelArea}>
         {isLoading ? (
           <ActivityIndicator
             aria-label={t('common.loading')}
@@ -57,7 +50,7 @@ export function SharedToggle({
         >
           {t('map.shared')}
         </AppText>
-      </Touchable>
+      </ToggleLabel>
       <Toggle label={t('map.showShared')} value={value} onChange={onChange} />
     </View>
   );

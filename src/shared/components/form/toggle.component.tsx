@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type StyleProp, Switch, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme';
+import { Touchable } from '../button/touchable.component';
 
 export interface ToggleProps {
   label: string;
@@ -19,5 +20,29 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
       trackColor={{ false: colors.switchTrack, true: colors.primary }}
       ios_backgroundColor={colors.switchTrack}
     />
+  );
+}
+
+interface ToggleLabelProps extends Omit<ToggleProps, 'label'> {
+  style: StyleProp<ViewStyle>;
+}
+
+/** Extends a Toggle's touch target, which is too small alone. Screen readers use the Toggle. */
+export function ToggleLabel({
+  value,
+  onChange,
+  style,
+  children,
+}: PropsWithChildren<ToggleLabelProps>): ReactNode {
+  return (
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      style={style}
+    >
+      {children}
+    </Touchable>
   );
 }

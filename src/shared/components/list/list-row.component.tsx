@@ -4,7 +4,11 @@ import { type ColorName, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
 import { Touchable } from '../button/touchable.component';
-import { Toggle, type ToggleProps } from '../form/toggle.component';
+import {
+  Toggle,
+  ToggleLabel,
+  type ToggleProps,
+} from '../form/toggle.component';
 
 interface RowTextProps {
   icon?: IconName;
@@ -56,16 +60,9 @@ export function SwitchRow({
 }: Omit<RowTextProps, 'value'> & ToggleProps): ReactNode {
   return (
     <View style={styles.switchRow}>
-      {/* The switch alone is smaller than a touch target. Screen readers use the switch. */}
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        style={styles.switchLabel}
-      >
+      <ToggleLabel value={value} onChange={onChange} style={styles.switchLabel}>
         <RowLayout {...textProps} />
-      </Touchable>
+      </ToggleLabel>
       <Toggle label={textProps.label} value={value} onChange={onChange} />
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RootScreenProps } from '../../../../navigation/navigation.types';
 import {
-  AppBar,
+  ScreenHeader,
   Badge,
   Button,
   CodeCard,
@@ -39,7 +39,7 @@ export function AddressDetailScreen({
     return <AddressDetail key={address.id} address={address} />;
   }
   return (
-    <ScrollScreen header={<AppBar title={t('address.detail.title')} />}>
+    <ScrollScreen header={<ScreenHeader title={t('address.detail.title')} />}>
       <StateView
         icon="trash-outline"
         title={t('address.detail.deletedTitle')}
@@ -61,7 +61,7 @@ function AddressDetail({ address }: { address: SavedAddress }): ReactNode {
   return (
     <ScrollScreen
       header={
-        <AppBar
+        <ScreenHeader
           title={address.label}
           action={
             <TextButton label={t('address.detail.edit')} onPress={openEditor} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../../navigation/navigation.types';
 import {
-  AppBar,
+  ScreenHeader,
   Button,
   ConfirmSheet,
   FieldError,
@@ -32,7 +32,7 @@ export function AddressEditorScreen(
     <ScrollScreen
       focusMargin={FOCUS_MARGIN}
       header={
-        <AppBar
+        <ScreenHeader
           variant="close"
           title={t(
             params.mode === 'edit'

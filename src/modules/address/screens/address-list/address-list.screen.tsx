@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
 import {
-  AppBar,
+  ScreenHeader,
   IconButton,
   Screen,
   SearchField,
@@ -11,7 +11,7 @@ import { useTheme } from '../../../../shared/theme';
 import { MonitoringBanner } from '../../../alert/components/monitoring-banner.component';
 import { MonitoringNotices } from '../../../alert/components/monitoring-notices.component';
 import { ImportDraftsBanner } from '../../../import-export/components/import-drafts-banner.component';
-import { SyncBanner } from '../../../sync/components/sync-banner.component';
+import { SyncStatusNotice } from '../../../sync/components/sync-status-notice.component';
 import { AddressCard } from '../../components/address-card.component';
 import { AddressListState } from './address-list-state.component';
 import { useStyles } from './address-list.style';
@@ -29,7 +29,9 @@ export function AddressListScreen(): ReactNode {
   const hasRows = viewModel.visibleAddresses.length > 0;
 
   return (
-    <Screen header={<AppBar variant="tab" title={t('address.list.title')} />}>
+    <Screen
+      header={<ScreenHeader variant="tab" title={t('address.list.title')} />}
+    >
       <View style={styles.banner}>
         <MonitoringBanner />
       </View>
@@ -43,7 +45,7 @@ export function AddressListScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <MonitoringNotices />
-            <SyncBanner />
+            <SyncStatusNotice />
             <ImportDraftsBanner />
             {viewModel.hasAddresses && (
               <SearchField

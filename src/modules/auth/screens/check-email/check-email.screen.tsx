@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../../navigation/navigation.types';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Button,
   ErrorNotice,
@@ -23,7 +23,7 @@ export function CheckEmailScreen({
   const isWaiting = remainingSeconds > 0;
   return (
     <ScrollScreen
-      header={<AppBar title={t('auth.checkEmail.header')} />}
+      header={<ScreenHeader title={t('auth.checkEmail.header')} />}
       footer={
         <>
           <ErrorNotice error={error} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Button,
   ErrorNotice,
@@ -17,7 +17,7 @@ export function PasswordScreen(): ReactNode {
   const mode = viewModel.hasPassword ? 'change' : 'set';
   return (
     <ScrollScreen
-      header={<AppBar title={t(`auth.password.${mode}Title`)} />}
+      header={<ScreenHeader title={t(`auth.password.${mode}Title`)} />}
       footer={
         <>
           <ErrorNotice error={viewModel.error} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Button,
   ErrorNotice,
@@ -19,7 +19,7 @@ export function SignUpScreen(): ReactNode {
   const viewModel = useSignUpViewModel();
   return (
     <ScrollScreen
-      header={<AppBar title={t('auth.signUp.title')} />}
+      header={<ScreenHeader title={t('auth.signUp.title')} />}
       footer={
         <>
           <ErrorNotice error={viewModel.error} />

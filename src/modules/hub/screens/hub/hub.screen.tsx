@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Screen,
   SearchField,
@@ -26,7 +26,7 @@ export function HubScreen(): ReactNode {
   const hasResults = content.status === 'results';
 
   return (
-    <Screen header={<AppBar variant="tab" title={t('hub.title')} />}>
+    <Screen header={<ScreenHeader variant="tab" title={t('hub.title')} />}>
       <View style={styles.controls}>
         <SegmentedControl
           segments={[

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedEntry } from '../../../../core/api/api.types';
 import {
-  AppBar,
+  ScreenHeader,
   Badge,
   Button,
   CodeCard,
@@ -49,7 +49,9 @@ export function EntryDetail({
 
   return (
     <ScrollScreen
-      header={<AppBar title={t('hub.detail.title')} action={reportButton} />}
+      header={
+        <ScreenHeader title={t('hub.detail.title')} action={reportButton} />
+      }
       footer={<EntryActions entry={entry} viewModel={viewModel} />}
     >
       {entry.status === 'hidden' && (

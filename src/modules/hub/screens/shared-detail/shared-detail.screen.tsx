@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../../core/api/api-error';
 import type { RootScreenProps } from '../../../../navigation/navigation.types';
 import {
-  AppBar,
+  ScreenHeader,
   Button,
   ScrollScreen,
   SkeletonList,
@@ -30,7 +30,7 @@ export function SharedDetailScreen({
     isFetching,
     refetch,
   } = useEntry(route.params.entryId, isFocused);
-  const header = <AppBar title={t('hub.detail.title')} />;
+  const header = <ScreenHeader title={t('hub.detail.title')} />;
 
   if (error && getErrorCode(error) === 'not_found') {
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppBar,
+  ScreenHeader,
   Button,
   ScrollScreen,
   StateView,
@@ -26,7 +26,7 @@ export function ImportFailure({
   const needsOtherFile = isFileFailure(failure);
   return (
     <ScrollScreen
-      header={<AppBar title={t('importExport.title')} />}
+      header={<ScreenHeader title={t('importExport.title')} />}
       footer={
         <>
           {!needsOtherFile && (

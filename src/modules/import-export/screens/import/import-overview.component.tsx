@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppBar,
+  ScreenHeader,
   Button,
   Screen,
   ScrollScreen,
@@ -27,7 +27,7 @@ export function ImportOverview({
   const addedCount = result?.addressIds.length ?? 0;
   const canUndo = addedCount > 0 || drafts.length > 0;
 
-  const header = <AppBar title={t('importExport.title')} />;
+  const header = <ScreenHeader title={t('importExport.title')} />;
   const footer = result ? (
     <>
       <Button

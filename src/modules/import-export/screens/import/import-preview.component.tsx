@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import type { ImportRow } from '../../../../core/api/api.types';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Button,
   Notice,
@@ -52,7 +52,7 @@ export function ImportPreview({
   return (
     <Screen
       header={
-        <AppBar
+        <ScreenHeader
           title={t('importExport.preview.title')}
           action={
             <TextButton

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Button,
   Card,
@@ -38,7 +38,7 @@ export function ImportProgressView({
   const percent = Math.round(getPercent(progress));
   return (
     <ScrollScreen
-      header={<AppBar title={t('importExport.title')} />}
+      header={<ScreenHeader title={t('importExport.title')} />}
       footer={
         <Button
           label={t('common.cancel')}

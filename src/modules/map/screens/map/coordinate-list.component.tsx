@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import {
-  AppBar,
+  ScreenHeader,
   Button,
   Notice,
   Screen,
@@ -34,7 +34,9 @@ export function CoordinateList({
   });
 
   return (
-    <Screen header={<AppBar variant="tab" title={t('common.tabs.map')} />}>
+    <Screen
+      header={<ScreenHeader variant="tab" title={t('common.tabs.map')} />}
+    >
       <FlatList
         data={stops}
         keyExtractor={stop => stop.id}

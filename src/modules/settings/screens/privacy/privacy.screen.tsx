@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppBar,
+  ScreenHeader,
   AppText,
   Card,
   IconCircle,
@@ -21,7 +21,7 @@ const TOPICS = [
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollScreen header={<AppBar title={t('settings.privacy.title')} />}>
+    <ScrollScreen header={<ScreenHeader title={t('settings.privacy.title')} />}>
       {TOPICS.map(({ name, icon }) => (
         <Card key={name} style={styles.card}>
           <View style={styles.header}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../../navigation/navigation.types';
 import {
-  AppBar,
+  ScreenHeader,
   ListGroup,
   ListRow,
   ScrollScreen,
@@ -26,7 +26,7 @@ export function SettingsScreen({
     return null;
   }
   return (
-    <ScrollScreen header={<AppBar title={t('common.settings')} />}>
+    <ScrollScreen header={<ScreenHeader title={t('common.settings')} />}>
       <ProfileCard
         user={user}
         onPress={() => viewModel.openSheet('displayName')}

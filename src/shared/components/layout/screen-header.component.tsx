@@ -7,18 +7,18 @@ import { createStyleHook, spacing } from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { IconButton } from '../button/icon-button.component';
 
-interface AppBarProps {
+interface ScreenHeaderProps {
   title: string;
   /** `tab` has a large title and the Settings button. The others go back. */
   variant?: 'tab' | 'back' | 'close';
   action?: ReactNode;
 }
 
-export function AppBar({
+export function ScreenHeader({
   title,
   variant = 'back',
   action,
-}: AppBarProps): ReactNode {
+}: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();

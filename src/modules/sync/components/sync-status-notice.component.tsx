@@ -14,7 +14,7 @@ import { retrySync } from '../store/sync.thunk';
 const MIN_VISIBLE_UPLOAD_COUNT = 10;
 
 /** Renders nothing while sync needs no attention. */
-export function SyncBanner(): ReactNode {
+export function SyncStatusNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isSyncing, lastErrorCode, hasWriteFailed } =
