@@ -115,7 +115,26 @@ it('says when the first download has failed', async () => {
   await renderApp(await createTestRuntime({ services }));
 
   expect(
-    await screen.findByText('Your addresses haven’t downloaded yet'),
+    await screen.findByText('Your addresses haven’t finished downloading'),
+  ).toBeOnTheScreen();
+});
+
+it('says when a download has failed after its first page', async () => {
+  const phone = await createTestRuntime();
+  await renderApp(phone);
+  const { api, userId } = phone;
+  const pullRoute = api.routes['GET /addresses'];
+  api.state.pageSize = 1;
+  api.putAddress(userId, {});
+  api.putAddress(userId, {});
+  api.routes['GET /addresses'] = jest
+    .fn(() => ({ status: 503 }))
+    .mockImplementationOnce(pullRoute);
+
+  await act(() => runSync(phone));
+
+  expect(
+    await screen.findByText('Your addresses haven’t finished downloading'),
   ).toBeOnTheScreen();
 });
 

@@ -17,11 +17,12 @@ const MIN_VISIBLE_UPLOAD_COUNT = 10;
 export function SyncStatusNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isSyncing, lastErrorCode, hasWriteFailed } =
+  const { isSyncing, lastErrorCode, hasMorePages, hasWriteFailed } =
     useAppSelector(selectSyncStatus);
   const pendingCount = useAppSelector(selectPendingCount);
   const rejectedCount = useAppSelector(selectRejectedCount);
-  const hasPulled = useAppSelector(selectFirstPullStatus) === 'complete';
+  const firstPullStatus = useAppSelector(selectFirstPullStatus);
+  const isPullIncomplete = firstPullStatus !== 'complete' || hasMorePages;
   const retryAction = {
     label: t('common.retry'),
     onPress: () => dispatch(retrySync()),
@@ -51,7 +52,7 @@ export function SyncStatusNotice(): ReactNode {
       />
     );
   }
-  if (lastErrorCode && (pendingCount > 0 || !hasPulled)) {
+  if (lastErrorCode && (pendingCount > 0 || isPullIncomplete)) {
     return (
       <Notice
         tone="warning"

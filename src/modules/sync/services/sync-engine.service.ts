@@ -72,7 +72,11 @@ export function createSyncEngine(
       abortController = null;
       clearTimeout(retryTimer);
       store.dispatch(
-        syncStatusChanged({ isSyncing: false, lastErrorCode: null }),
+        syncStatusChanged({
+          isSyncing: false,
+          hasMorePages: false,
+          lastErrorCode: null,
+        }),
       );
     },
   };

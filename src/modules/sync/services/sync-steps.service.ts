@@ -22,6 +22,7 @@ import {
 } from '../repositories/address-sync.repository';
 import { selectCursor, selectPendingRecords } from '../store/sync.selector';
 import { conflictsDetected, cursorAdvanced } from '../store/sync.slice';
+import { syncStatusChanged } from '../store/sync-status.slice';
 import {
   mergePulledAddress,
   mergePulledDeletion,
@@ -135,6 +136,7 @@ export async function pullAddresses(context: SyncContext): Promise<void> {
         .map(mergePulledDeletion),
     ]);
     store.dispatch(cursorAdvanced(page.cursor));
+    store.dispatch(syncStatusChanged({ hasMorePages: page.hasMore }));
     hasMore = page.hasMore;
   }
   await context.flushStorage();

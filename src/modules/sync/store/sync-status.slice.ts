@@ -6,6 +6,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last run failed, or null after a complete run. */
   lastErrorCode: AppErrorCode | null;
+  /** The server has more changes than the last pulled page held. */
+  hasMorePages: boolean;
   /** The last write to the phone's storage failed. */
   hasWriteFailed: boolean;
 }
@@ -14,6 +16,7 @@ const initialState: SyncStatus = {
   isOnline: true,
   isSyncing: false,
   lastErrorCode: null,
+  hasMorePages: false,
   hasWriteFailed: false,
 };
 
