@@ -75,12 +75,13 @@ test('sign-in links', async ({
 
 test('a link for another account', async ({
   backend,
+  createDriver,
   driver,
   openPhone,
   capture,
   t,
 }) => {
-  const email = createEmail();
+  const { email } = await createDriver();
   const phone = await openPhone(driver);
   await stallRequests(phone, /api\/addresses\//);
   await phone.editAddress('Maple Court', t('common.gateCode'), '#4822');

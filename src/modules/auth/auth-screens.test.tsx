@@ -200,6 +200,16 @@ describe('magic link', () => {
     await expectText('No addresses yet');
   });
 
+  it('says before a switch that it removed the other account’s password', async () => {
+    const phone = await createTestRuntime();
+    phone.api.createSession('omar@example.com');
+    await renderApp(phone);
+
+    await openLink(phone, phone.api.createLinkToken('omar@example.com'));
+
+    await expectText(/we removed its old password/);
+  });
+
   it('offers a new password after it removed the old one', async () => {
     const phone = await renderSignedOut();
     const { user } = phone.api.createSession(TEST_EMAIL);

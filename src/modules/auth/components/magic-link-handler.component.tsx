@@ -49,6 +49,12 @@ export function MagicLinkHandler(): ReactNode {
               description={user?.email}
             />
           </ListGroup>
+          {prompt.isPasswordRemoved && (
+            <Notice
+              icon="shield-checkmark-outline"
+              message={t('auth.link.switch.passwordRemoved')}
+            />
+          )}
           {unsyncedCount > 0 && (
             <Notice
               tone="warning"

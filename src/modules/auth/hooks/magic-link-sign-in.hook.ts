@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AppErrorCode, getErrorCode } from '../../../core/api/api-error';
-import type { User } from '../../../core/api/api.types';
+import type { LinkAuthResponse } from '../../../core/api/api.types';
 import { useServices } from '../../../core/services/services.context';
 import { showToast } from '../../../shared/components';
 import { useRuntime } from '../../../store/runtime.context';
@@ -11,6 +11,7 @@ export type LinkPrompt =
   | {
       kind: 'switchAccount';
       email: string;
+      isPasswordRemoved: boolean;
       submitAnswer(isAccepted: boolean): void;
     }
   | { kind: 'passwordRemoved' }
@@ -28,13 +29,21 @@ export function useMagicLinkSignIn(): MagicLinkSignIn {
   const { session } = useRuntime();
   const [prompt, setPrompt] = useState<LinkPrompt | null>(null);
 
-  function confirmSwitch({ email }: User): Promise<boolean> {
+  function confirmSwitch({
+    user,
+    passwordRemoved,
+  }: LinkAuthResponse): Promise<boolean> {
     return new Promise(resolve => {
       function submitAnswer(isAccepted: boolean): void {
         setPrompt(null);
         resolve(isAccepted);
       }
-      setPrompt({ kind: 'switchAccount', email, submitAnswer });
+      setPrompt({
+        kind: 'switchAccount',
+        email: user.email,
+        isPasswordRemoved: passwordRemoved,
+        submitAnswer,
+      });
     });
   }
 

@@ -35,7 +35,7 @@ export interface SessionManager {
   /** Resolves to null when the link is for another account and `confirmSwitch` resolves to false. */
   signInWithLink(
     linkToken: string,
-    confirmSwitch: (user: User) => Promise<boolean>,
+    confirmSwitch: (session: LinkAuthResponse) => Promise<boolean>,
   ): Promise<LinkAuthResponse | null>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -169,7 +169,7 @@ export function createSessionManager({
       if (!needsSwitch) {
         return session;
       }
-      if (!(await confirmSwitch(session.user))) {
+      if (!(await confirmSwitch(session))) {
         revokeSessionInBackground(session.token);
         return null;
       }
