@@ -17,6 +17,7 @@ const TEXT_PAIRS = [
   ]),
   ...Object.values(toneColors).map(tone => [tone.foreground, tone.background]),
   ['textSecondary', 'border'],
+  ['text', 'selectedSegment'],
   ['onPrimary', 'primary'],
   ['onBanner', 'banner'],
   ['onCodeCard', 'codeCard'],

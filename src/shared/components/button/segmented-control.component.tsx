@@ -57,5 +57,5 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card - spacing.xs,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.selectedSegment },
 }));
