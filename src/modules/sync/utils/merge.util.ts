@@ -46,10 +46,10 @@ export function mergePushOutcome(
         conflict: { label, kind: 'editLostToDelete' },
       };
     case 'lostToEdit':
-      // The pull that follows delivers the fields of the edit that won.
+      // The pull that follows delivers the edit that won, which must count as newer.
       return {
         id,
-        record: toSyncedRecord(local),
+        record: toSyncedRecord({ ...local, updatedAt: local.createdAt }),
         conflict: { label, kind: 'deleteLostToEdit' },
       };
     case 'rejected':
@@ -69,10 +69,20 @@ export function mergePulledAddress(
   remote: Address,
 ): MergeResult {
   const { id } = remote;
-  if (!local || local.syncState === 'synced') {
+  if (!local) {
     return { id, record: toSyncedRecord(remote) };
   }
-  if (Date.parse(remote.updatedAt) >= Date.parse(local.updatedAt)) {
+  const isLocalNewer =
+    Date.parse(local.updatedAt) > Date.parse(remote.updatedAt);
+  if (local.syncState === 'synced') {
+    return {
+      id,
+      record: isLocalNewer
+        ? toResendRecord(local, remote)
+        : toSyncedRecord(remote),
+    };
+  }
+  if (!isLocalNewer) {
     return acceptRemote(local, remote);
   }
   const record = mergeShareState(local, remote);
@@ -107,6 +117,15 @@ function mergeShareState(local: AddressRecord, remote: Address): AddressRecord {
   }
   const { shared, sharedEntryId } = remote;
   return { ...local, shared, sharedEntryId, hasShareChange: false };
+}
+
+/** The server lost an acknowledged write, as in a restore from a backup. Repeats an unshare, never a share. */
+function toResendRecord(local: AddressRecord, remote: Address): AddressRecord {
+  return {
+    ...local,
+    syncState: 'pending',
+    hasShareChange: remote.shared && !local.shared,
+  };
 }
 
 function toSyncedRecord(address: Omit<Address, 'ownerId'>): AddressRecord {
