@@ -43,6 +43,12 @@ def create_database_engine(database_url: str, **engine_options: Any) -> Engine:
     )
 
 
+def get_connection_parameters(database_url: str) -> dict[str, Any]:
+    """Parse `database_url` for psycopg as the engine does. libpq's parser is stricter."""
+    url = make_url(database_url)
+    return url.translate_connect_args(username="user", database="dbname") | dict(url.query)
+
+
 @cache
 def get_session_factory() -> sessionmaker[Session]:
     settings = get_settings()

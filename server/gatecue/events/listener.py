@@ -6,7 +6,7 @@ from uuid import UUID
 
 import psycopg
 
-from gatecue.database import CONNECT_TIMEOUT_SECONDS
+from gatecue.database import CONNECT_TIMEOUT_SECONDS, get_connection_parameters
 from gatecue.events.publisher import CHANNEL, EventType
 
 logger = logging.getLogger(__name__)
@@ -37,7 +37,11 @@ class EventListener:
     """Fans PostgreSQL notifications out to this process's sockets, over one connection."""
 
     def __init__(self, database_url: str) -> None:
-        self.database_url = database_url
+        self.connection_parameters = {
+            **get_connection_parameters(database_url),
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
+        }
         self.subscriptions: dict[UUID, set[Subscription]] = {}
 
     @contextmanager
@@ -61,10 +65,7 @@ class EventListener:
 
     async def listen_until_disconnected(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self.database_url,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+            autocommit=True, **self.connection_parameters
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications sent while disconnected are lost, so anything may have changed.

@@ -65,3 +65,14 @@ def test_signout_of_another_session_keeps_the_socket_open(live_server, live_driv
         live_driver.save_address()
 
         assert receive_event(socket) == {"type": "addresses_changed"}
+
+
+def test_hint_arrives_when_database_url_has_an_unescaped_space(live_database_url, live_driver):
+    separator = "&" if "?" in live_database_url else "?"
+    with (
+        run_server(f"{live_database_url}{separator}application_name=gate cue") as server,
+        subscribe_to_events(server, live_driver) as socket,
+    ):
+        live_driver.save_address()
+
+        assert receive_event(socket) == {"type": "addresses_changed"}
